@@ -1,0 +1,2 @@
+// TO FILL (health)
+module.exports = { plugins: [], androidPermissions: [] };

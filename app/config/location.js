@@ -1,0 +1,2 @@
+// TO FILL (outdoors)
+module.exports = { plugins: [], androidPermissions: [], extra: {} };

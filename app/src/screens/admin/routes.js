@@ -1,0 +1,2 @@
+// TO FILL (admin)
+export default [];

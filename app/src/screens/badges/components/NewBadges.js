@@ -1,0 +1,4 @@
+// TO FILL (rewards)
+export default function NewBadges() {
+  return null;
+}

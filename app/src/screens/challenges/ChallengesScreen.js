@@ -1,0 +1,4 @@
+// TO FILL (challenges)
+export default function ChallengesScreen() {
+  return null;
+}

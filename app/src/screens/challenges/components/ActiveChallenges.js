@@ -1,0 +1,4 @@
+// TO FILL (challenges)
+export default function ActiveChallenges() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO FILL (challenges)
+export default function ChallengeEffects() {
+  return null;
+}

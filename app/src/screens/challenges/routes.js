@@ -1,0 +1,2 @@
+// TO FILL (challenges)
+export default [];

@@ -1,0 +1,4 @@
+// TO FILL (outdoors)
+export default function RoutePreview() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO FILL (health)
+export default function HealthSettings() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO FILL (health)
+export default function HealthWatcher() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO FILL (logging)
+export default function QuickRepeat() {
+  return null;
+}

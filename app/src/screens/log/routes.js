@@ -1,0 +1,2 @@
+// TO FILL (logging)
+export default [];

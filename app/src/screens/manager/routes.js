@@ -1,0 +1,2 @@
+// TO FILL (reflect)
+export default [];

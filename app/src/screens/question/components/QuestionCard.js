@@ -1,0 +1,4 @@
+// TO FILL (reflect)
+export default function QuestionCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO FILL (offline)
+export default function SyncStatus() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// TO FILL (offline)
+export default [];

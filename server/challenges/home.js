@@ -1,0 +1,5 @@
+// TO FILL (boards)
+import { z } from 'zod';
+
+export const homeChallenge = z.object({});
+export const activeChallenges = async () => [];

@@ -1,0 +1,2 @@
+// TO FILL (boards)
+export const settleChallenges = async () => [];

@@ -1,0 +1,2 @@
+// TO FILL (rewards)
+export default [];

@@ -1,0 +1,2 @@
+// TO FILL (health)
+export default [];

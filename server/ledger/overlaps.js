@@ -1,0 +1,2 @@
+// TO FILL (health)
+export const resolveOverlaps = async (context, changed) => changed;

@@ -1,0 +1,2 @@
+// TO FILL (outdoors)
+export default [];

@@ -1,0 +1,2 @@
+// TO FILL (tooling)
+export default async function site() {}
