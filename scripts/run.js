@@ -8,11 +8,14 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = path.join(ROOT, 'app');
 
+// Progress goes to standard error, which keeps the output of `npm pack` fit for scripts.
+export const AS_PROGRESS = ['inherit', 2, 2];
+
 // A failure that its message explains, so it needs no stack trace.
 export class StepFailed extends Error {}
 
-export async function run(command, args, { cwd = ROOT, env } = {}) {
-  const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
+export async function run(command, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
+  const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio });
   const [status, signal] = await once(child, 'exit');
   if (status !== 0) {
     const name = path.basename(command === process.execPath ? args[0] : command);
@@ -27,8 +30,9 @@ export function tool(script, args, options) {
   return node([createRequire(path.join(APP, 'package.json')).resolve(script), ...args], options);
 }
 
-export function npm(args, options) {
+export function npm(args) {
   const cli = process.env.npm_execpath;
+  const options = { stdio: AS_PROGRESS };
   return cli ? node([cli, ...args], options) : run('npm', args, options);
 }
 

@@ -39,7 +39,7 @@ export async function ensureWebBuild() {
   const sources = sourcesFingerprint(ROOT);
   if (readIfPresent(path.join(WEB_ROOT, STAMP)) === sources) return;
 
-  console.log('Building the web app. The first build takes a minute or two, later ones seconds.');
+  console.error('Building the web app. The first build takes a minute or two, later ones seconds.');
   // Built aside and then moved, so a failed or interrupted build leaves the last good one in place.
   try {
     await exportApp(['--platform', 'web', '--output-dir', STAGING]);
