@@ -5,9 +5,9 @@ import { adapted, category, LIGHT, MODERATE, PER_500_M, SPEED, type, VIGOROUS } 
 export default category({ id: 'gym', name: 'Gym & cardio', icon: 'dumbbell' }, [
   type('gym', 'Gym workout', 'dumbbell', MODERATE, 'health club, fitness, personal training, pt'),
   type('strength-training', 'Strength training', 'biceps-flexed', LIGHT, 'weights, resistance, dumbbells, machines, leg day'),
-  type('hiit', 'HIIT', 'flame', VIGOROUS, 'high intensity interval training, intervals, tabata, burpees'),
+  type('hiit', 'HIIT', 'flame', VIGOROUS, 'high intensity interval training, intervals, hit, tabata, burpees'),
   adapted('seated-strength', 'Seated strength', 'person-sitting', 'strength-training', 'chair weights, upper body'),
-  type('weightlifting', 'Weightlifting', 'weight', MODERATE, 'powerlifting, barbell, deadlift, bench press, bodybuilding'),
+  type('weightlifting', 'Weightlifting', 'weight', MODERATE, 'lifting, powerlifting, barbell, deadlift, bench press, bodybuilding'),
   adapted('para-powerlifting', 'Para powerlifting', 'weight', 'weightlifting', 'adaptive lifting'),
   type('calisthenics', 'Calisthenics', 'person-arms-spread', LIGHT, 'bodyweight, push ups, press ups, pull ups, squats'),
   type('core-training', 'Core training', 'target', LIGHT, 'abs, plank, sit ups, crunches'),

@@ -4,7 +4,7 @@ import { adapted, category, LIGHT, MODERATE, PER_KM, SPEED, type, VIGOROUS } fro
 // prettier-ignore
 export default category({ id: 'walk-run', name: 'Walk, run & wheel', icon: 'footprints' }, [
   type('walking', 'Walking', 'person-walking', LIGHT, 'walk, stroll, steps, power walk, lunch walk', { ...PER_KM, gps: true }),
-  type('running', 'Running', 'person-running', VIGOROUS, 'run, jog, jogging, sprints, 5k, 10k, marathon, parkrun', { ...PER_KM, gps: true }),
+  type('running', 'Running', 'person-running', VIGOROUS, 'run, ran, jog, jogging, sprints, 5k, 10k, marathon, parkrun', { ...PER_KM, gps: true }),
   adapted('wheelchair', 'Wheelchair', 'person-wheelchair', 'walking', 'wheeling, push, roll, manual chair', { ...PER_KM, gps: true }),
   type('hiking', 'Hiking', 'hiking-stick', MODERATE, 'hike, hill walking, rambling, trek, tramping', PER_KM),
   type('trail-running', 'Trail running', 'mountain', VIGOROUS, 'fell running, cross country, ultra', PER_KM),
