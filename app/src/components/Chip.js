@@ -1,0 +1,48 @@
+// A pill to press: one of several choices, or a shortcut when `selected` is not given.
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radius, space, tones } from '../theme';
+import Gradient from './Gradient';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function Chip({ label, icon: Icon, selected, tone = 'brand', ...props }) {
+  const ink = selected ? colors.white : colors.secondary;
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      label={label}
+      style={styles.target}
+      {...props}
+    >
+      <View style={styles.chip}>
+        {selected && <Gradient colors={tones[tone].fill} style={styles.fill} />}
+        {Icon && (
+          <View>
+            <Icon size={16} color={ink} />
+          </View>
+        )}
+        <Text weight="500" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.pill },
+  chip: {
+    ...layout.centred,
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  fill: { ...layout.cover, margin: -1, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+// A tinted strip that informs, warns or reports a failure, with an optional action.
+import { StyleSheet, View } from 'react-native';
+import { layout, radius, sizes, space, tones } from '../theme';
+import Button from './Button';
+import { CircleAlert, CircleCheck, Info } from './icons';
+import Text from './Text';
+
+const ICONS = { danger: CircleAlert, warning: CircleAlert, success: CircleCheck };
+
+export default function Notice({ tone = 'brand', icon, title, message, action }) {
+  const Icon = icon ?? ICONS[tone] ?? Info;
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tones[tone].tint, borderColor: `${tones[tone].ink}22` }]}
+    >
+      <Icon size={sizes.icon} color={tones[tone].ink} />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text tone={tone}>{message}</Text> : null}
+      </View>
+      {action && <Button small variant="plain" tone={tone} style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { ...layout.row, paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.field },
+  words: { ...layout.grow, paddingVertical: space.md },
+  action: { maxWidth: '40%', paddingHorizontal: space.xs },
+});

@@ -1,0 +1,63 @@
+// A labelled text input. Text past `limit` is counted, never cut, so nothing pasted is lost.
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { formatNumber } from '../data/format';
+import { colors, layout, space, typography } from '../theme';
+import Field from './Field';
+import InputBox from './InputBox';
+import Text from './Text';
+
+export default function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  limit,
+  icon,
+  suffix,
+  trailing,
+  style,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const [focused, setFocused] = useState(false);
+  const counter = limit && `${formatNumber(props.value?.length ?? 0)} / ${formatNumber(limit)}`;
+  return (
+    <Field label={hideLabel ? null : label} error={error} hint={hint} counter={counter} style={style}>
+      <InputBox icon={icon} focused={focused} invalid={Boolean(error)} style={boxStyle}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.hint}
+          style={[styles.input, props.multiline && styles.multiline]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {suffix ? <Text>{suffix}</Text> : trailing}
+      </InputBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.reading,
+    ...layout.grow,
+    // A line height pushes single-line text off centre on iOS.
+    lineHeight: undefined,
+    alignSelf: 'stretch',
+    paddingVertical: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 120, lineHeight: typography.reading.lineHeight, verticalAlign: 'top' },
+});

@@ -1,0 +1,35 @@
+// The gradient band above each tab, with the mark and the name.
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BrandMark from '../components/BrandMark';
+import Gradient from '../components/Gradient';
+import Text from '../components/Text';
+import { colors, gradients, layout, shadows, space } from '../theme';
+
+// The name lies on the darker part; the cyan is kept for the far end.
+const STOPS = [...gradients.brand, gradients.bright[1]];
+const STOP_PLACES = [0, 0.66, 1];
+
+export default function BrandHeader() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Gradient colors={STOPS} locations={STOP_PLACES} style={[styles.band, { paddingTop: top + space.lg }]}>
+      <BrandMark size={28} />
+      <Text variant="caption" weight="600" color={colors.white} allowFontScaling={false} style={styles.name}>
+        TREFOIL
+      </Text>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    ...layout.centred,
+    ...shadows.header,
+    zIndex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingBottom: space.lg,
+  },
+  name: { letterSpacing: 2.5 },
+});
