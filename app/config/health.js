@@ -1,7 +1,10 @@
 // Native settings for reading workouts from Health Connect and HealthKit.
+const healthPrivacyLink = require('./healthPrivacyLink');
+
 module.exports = {
   plugins: [
     'react-native-health-connect',
+    healthPrivacyLink,
     // The lowest Android version that the Health Connect library builds for.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [

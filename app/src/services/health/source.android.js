@@ -1,0 +1,4 @@
+// The health store on Android.
+import healthConnect from './healthConnect';
+
+export const healthSourceFor = () => healthConnect;

@@ -1,0 +1,4 @@
+// The health store on iOS.
+import healthKit from './healthKit';
+
+export const healthSourceFor = () => healthKit;
