@@ -1,0 +1,4 @@
+// Whether the device has a network.
+import { useConnection } from '../services/connection';
+
+export const useOnline = () => useConnection((connection) => connection.online);

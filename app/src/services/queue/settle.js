@@ -1,0 +1,38 @@
+// Lets applied items go, once fetched data shows them and whoever asked for their replies has had them.
+import { HOME, refresh } from '../cache';
+import { eraseItems, isOpenFor, useQueue } from './items';
+
+const FINISHED_KEPT = 50;
+
+export const replyListeners = new Map();
+
+export const isFinished = (item, finished = useQueue.getState().finished) =>
+  finished.some(({ key }) => key === item.key);
+
+async function deliver(item) {
+  const listener = replyListeners.get(item.kind);
+  if (!listener || !isOpenFor(item)) return false;
+  try {
+    await listener(item);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+// One refresh covers every item applied so far. Says whether it got through.
+export async function settleApplied() {
+  const applied = useQueue.getState().items.filter((item) => item.state === 'applied');
+  const unshown = applied.filter((item) => !isFinished(item));
+  if (unshown.length > 0) {
+    const prefixes = new Set([HOME, ...unshown.flatMap((item) => item.refresh)]);
+    if (!(await refresh([...prefixes])) || !isOpenFor(unshown[0])) return false;
+    useQueue.setState(({ finished }) => ({ finished: [...finished, ...unshown].slice(-FINISHED_KEPT) }));
+  }
+
+  await eraseItems(applied.filter((item) => !item.notify));
+  for (const item of applied.filter(({ notify }) => notify)) {
+    if (await deliver(item)) await eraseItems([item]);
+  }
+  return true;
+}
