@@ -1,0 +1,6 @@
+// Turns the icon name of an activity type or category into its component.
+import * as icons from './catalogueIcons';
+
+const componentName = (name) => name.replace(/(?:^|-)(.)/g, (_, initial) => initial.toUpperCase());
+
+export const iconOf = ({ icon }) => icons[componentName(icon)];
