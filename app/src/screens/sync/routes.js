@@ -1,2 +1,2 @@
-// TO FILL (offline)
-export default [];
+// The list of what couldn't sync.
+export default [{ name: 'SyncProblems', path: 'sync', load: () => import('./SyncProblemsScreen') }];

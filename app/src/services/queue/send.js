@@ -1,5 +1,6 @@
 // One try at sending one item, and what each kind of answer does to it.
 import { HOUR_MS } from '@wellbeing/rules/days';
+import { toast } from '../../stores/toast';
 import { checkServer } from '../connection';
 import { ApiError, request } from '../http';
 import { readFileBytes } from './files';
@@ -21,12 +22,13 @@ async function contentOf({ body, file }) {
 // False once the item has been discarded or replaced, or its owner has signed out.
 const isCurrent = (item) => findItem(item.key)?.idempotencyKey === item.idempotencyKey;
 
-function setAside(item, { code, message, fields, refused }) {
+async function setAside(item, { code, message, fields, refused }) {
   const ofRecord = itemsOfRecord(item.recordId, useQueue.getState().items);
   const later = ofRecord.find((other) => other.position > item.position);
   // Keeping it would let a retry overwrite the newer version.
   if (later && rewrites(later, item)) return eraseItems([item]);
-  return saveItem({ ...item, state: 'refused', error: { code, message, fields, refused } });
+  await saveItem({ ...item, state: 'refused', error: { code, message, fields, refused } });
+  toast(`${item.label} couldn't sync. ${message}`, { tone: 'danger' });
 }
 
 async function recordFailure(item, error) {
