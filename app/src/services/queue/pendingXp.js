@@ -2,7 +2,7 @@
 import { scoreDay } from '@wellbeing/rules/xp';
 
 // The server chooses the id of an answer's activity, but a day has only one.
-const identityOf = ({ id, typeId, day }) => (typeId === 'daily-question' ? `answer ${day}` : id);
+export const identityOf = ({ id, typeId, day }) => (typeId === 'daily-question' ? `answer ${day}` : id);
 
 function totalXp(activities) {
   const all = [...activities.values()];
