@@ -34,6 +34,10 @@ const SECURITY_HEADERS = {
 };
 
 export default async function site(app, { webRoot }) {
+  // The API's defaults would otherwise win over the headers set below.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.removeHeader('content-security-policy').removeHeader('cache-control');
+  });
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(fastifyStatic, {
     serve: false,

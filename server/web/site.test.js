@@ -35,6 +35,9 @@ async function serve(t, files = BUILD) {
   const webRoot = path.join(folder, '.installed', 'dist');
   await writeBuild(webRoot, files);
   const app = Fastify();
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'content-security-policy': "default-src 'none'" });
+  });
   await app.register(swagger, { openapi: {} });
   await app.register(site, { webRoot });
   app.get('/healthz', () => ({ ok: true }));
