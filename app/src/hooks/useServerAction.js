@@ -1,7 +1,7 @@
 // A write that needs a connection, such as joining or redeeming.
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { refresh, updateMe } from '../services/cache';
+import { HOME, refresh, updateMe } from '../services/cache';
 import { useConnection } from '../services/connection';
 import { ApiError, request } from '../services/http';
 
@@ -24,7 +24,7 @@ export function useServerAction(describe, { refresh: prefixes = [] } = {}) {
       const reply = await request(method, path, { ...content, idempotencyKey });
       unanswered.current.clear();
       if (reply?.me) updateMe(reply.me);
-      await refresh(prefixes);
+      await refresh(reply?.me ? [HOME, ...prefixes] : prefixes);
       return reply;
     } catch (error) {
       if (error.refused) unanswered.current.delete(signature);

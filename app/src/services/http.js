@@ -63,7 +63,7 @@ async function readReply(response, { idempotencyKey, as }) {
   throw new ApiError({ ...failure, code: json.code, message: json.message, fields: json.fields, refused });
 }
 
-const isExpiry = (error) => error.status === 401 && error.code !== 'unexpected_reply';
+export const isExpiry = (error) => error.status === 401 && error.code !== 'unexpected_reply';
 
 // Options: `body` (JSON, or raw bytes with `contentType`), `as` (a Response method, to read something other
 // than JSON), `idempotencyKey`, `timeoutMs`, and `token` (in place of the sign-in's; null for none).

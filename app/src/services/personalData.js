@@ -3,7 +3,7 @@ import { HOME, queryClient, refreshStale } from './cache';
 import { persistCache, restoreCache } from './cache/persistence';
 import { watchConnection } from './connection';
 import { closeQueue, openQueue } from './queue/lifecycle';
-import { drainNow } from './queue/drain';
+import { draining } from './queue/drain';
 import { keepTimezoneCurrent } from './timezone';
 
 // `home` is the reply to GET /home, if signing in has just fetched it. Gives a function that stops it all.
@@ -12,7 +12,7 @@ export async function openPersonalData(userId, home) {
   if (home) await queryClient.fetchQuery({ queryKey: [HOME], queryFn: () => home, staleTime: 0 });
   stops.push(
     watchConnection(() => {
-      drainNow();
+      draining.now();
       refreshStale();
     }),
   );

@@ -60,31 +60,35 @@ async function open(userId, token, home) {
   useSession.setState({ status: 'signedIn', userId, email: null, expired: false });
 }
 
-async function end({ expired }) {
+// Resolves when every listener has finished, or has had long enough.
+function announceSignOut(expired) {
   const { userId } = useSession.getState();
-  const stopping = Promise.allSettled(
-    [...signOutListeners].map(async (listener) => listener({ userId, expired })),
-  );
+  const stopping = [...signOutListeners].map(async (listener) => listener({ userId, expired }));
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, SIGN_OUT_TIMEOUT_MS);
+    Promise.allSettled(stopping).then(() => resolve(clearTimeout(timer)));
+  });
+}
+
+async function end({ expired }) {
+  const stopped = announceSignOut(expired);
   if (!expired) {
-    await within(SIGN_OUT_TIMEOUT_MS, stopping);
+    await stopped;
     await api.post('/auth/sign-out', undefined, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
   }
   close({ status: 'signedOut', expired });
   await Promise.all([forgetSignIn(), wipeSavedCache()]);
 }
 
-function within(limitMs, work) {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, limitMs);
-    work.then(() => resolve(clearTimeout(timer)));
-  });
-}
-
 async function finishSignIn(token) {
   const home = await api.get(HOME, { token });
   await inTurn(async () => {
+    if (closePersonalData) {
+      announceSignOut(true);
+      close({ status: 'loading' });
+    }
+    await wipeSavedCache();
     await saveSignIn(home.me.id, token);
-    if (closePersonalData) close({ status: 'loading' });
     await open(home.me.id, token, home);
   });
   attempt = null;
@@ -96,6 +100,7 @@ export function restoreSession() {
   return inTurn(async () => {
     const userId = await readUserId().catch(() => null);
     if (userId && userId === useSession.getState().userId) return;
+    if (closePersonalData) announceSignOut(true);
     close({ status: userId ? 'loading' : 'signedOut' });
     if (userId) await open(userId, await readToken(userId).catch(() => null));
   });

@@ -1,13 +1,13 @@
 // What the server last said, by path, in TanStack Query.
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { reportUnreachable } from '../connection';
-import { api } from '../http';
+import { api, isExpiry } from '../http';
 
 export const HOME = '/home';
 const FRESH_MS = 30_000;
 const PAGED = 'paged';
 
-const isOutage = (error) => !error.refused && error.status !== 401;
+const isOutage = (error) => !error.refused && !isExpiry(error);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: (error) => isOutage(error) && reportUnreachable() }),
@@ -61,4 +61,6 @@ export function updateMe(me) {
   if (home?.data?.me.id !== me.id) return;
   queryClient.cancelQueries({ queryKey: [HOME] });
   queryClient.setQueryData([HOME], { ...home.data, me }, { updatedAt: home.dataUpdatedAt });
+  // The rest of Home is still as it was before the write.
+  queryClient.invalidateQueries({ queryKey: [HOME], refetchType: 'none' });
 }

@@ -1,10 +1,10 @@
 // The offline queue: every write that must survive a lost connection goes through here. See docs/offline.md.
 import { randomUUID } from 'expo-crypto';
-import { drain, drainNow } from './drain';
+import { draining } from './drain';
 import { deleteFile, fileUri, readFileJson, saveFile } from './files';
 import { eraseItems, findItem, saveItem, useQueue } from './items';
 import { dependantsOf, itemsOfRecord, movingItems, rewrites } from './order';
-import { isFinished, replyListeners } from './settle';
+import { isFinished, replyListeners, settling } from './settle';
 
 let lastPosition = 0;
 
@@ -76,7 +76,7 @@ export async function enqueue(write) {
     throw new Error("This device couldn't save that. Free some space and try again.", { cause });
   }
   if (replaced?.file) deleteFile(replaced.file.name).catch(() => {});
-  drain();
+  draining.soon();
   return item.key;
 }
 
@@ -89,7 +89,7 @@ export async function retryItem(key) {
   // Short of a refusal, the server may have saved it already, and only the same key makes a resend safe.
   const idempotencyKey = error.refused ? randomUUID() : item.idempotencyKey;
   await saveItem({ ...item, state: 'queued', failures: 0, idempotencyKey });
-  drainNow();
+  draining.now();
 }
 
 async function discardWhere(matches) {
@@ -106,7 +106,7 @@ export const discardKind = (kind) => discardWhere((item) => item.kind === kind);
 // kept, across restarts, until the listener has finished with it. One listener a kind.
 export function onApplied(kind, listener) {
   replyListeners.set(kind, listener);
-  drain();
+  settling.soon();
   return () => replyListeners.get(kind) === listener && replyListeners.delete(kind);
 }
 

@@ -1,8 +1,9 @@
 // Opens one person's queue when they sign in, and closes it, contents kept, when they leave.
 import { watchOtherTabs } from '../otherTabs';
-import { cancelBackoff, drain } from './drain';
+import { draining } from './drain';
 import { prefixOf } from './format';
 import { adoptStored, CLOSED, loadItems, useQueue } from './items';
+import { settling } from './settle';
 
 let stopWatchingTabs;
 
@@ -11,14 +12,15 @@ export async function openQueue(userId) {
   stopWatchingTabs = watchOtherTabs((storageKey, text) => {
     if (!storageKey.startsWith(prefixOf(userId))) return;
     adoptStored(storageKey, text);
-    drain();
+    draining.soon();
   });
   await loadItems(userId);
-  drain();
+  draining.soon();
 }
 
 export function closeQueue() {
   stopWatchingTabs();
-  cancelBackoff();
+  draining.reset();
+  settling.reset();
   useQueue.setState(CLOSED);
 }

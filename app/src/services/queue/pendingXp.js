@@ -23,10 +23,11 @@ function withChanges(activities, items) {
 // `recent` are the activities from `recentFrom` on, as of `fetchedAt`; they show what the server already has.
 export function pendingXp(items, { recent, recentFrom, fetchedAt }) {
   const earning = items.filter((item) => item.meta.activity);
-  const older = earning
-    .map(({ method, meta }) => meta.previous ?? (method === 'DELETE' ? meta.activity : null))
-    .filter((activity) => activity && activity.day < recentFrom)
-    .reverse();
+  // What a record was before its first pending change is what the server has.
+  const firstChanges = new Map([...earning].reverse().map((item) => [identityOf(item.meta.activity), item]));
+  const older = [...firstChanges.values()]
+    .map(({ method, meta }) => (method === 'DELETE' ? meta.activity : meta.previous))
+    .filter((activity) => activity && activity.day < recentFrom);
   const known = new Map([...older, ...recent].map((activity) => [identityOf(activity), activity]));
 
   // For an earlier day nothing shows whether a try whose reply was lost got through, so it isn't added on top.

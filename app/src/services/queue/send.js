@@ -2,7 +2,7 @@
 import { HOUR_MS } from '@wellbeing/rules/days';
 import { toast } from '../../stores/toast';
 import { checkServer } from '../connection';
-import { ApiError, request } from '../http';
+import { ApiError, isExpiry, request } from '../http';
 import { readFileBytes } from './files';
 import { eraseItems, findItem, isOpenFor, saveItem, useQueue } from './items';
 import { itemsOfRecord, rewrites } from './order';
@@ -41,7 +41,7 @@ async function recordFailure(item, error) {
     return false;
   }
   // Only a failure that is about this item counts against it: not an outage, a busy server or the sign-in.
-  const isBlameless = error.status === 429 || error.code === 'locked';
+  const isBlameless = error.status === 429 || error.code === 'locked' || isExpiry(error);
   if (isBlameless || !(await checkServer()) || !isCurrent(item)) return false;
   const failures = item.failures + 1;
   const givesWay = failures >= FAILURES_BEFORE_SETTING_ASIDE;

@@ -1,6 +1,7 @@
 // Lets applied items go, once fetched data shows them and whoever asked for their replies has had them.
 import { HOME, refresh } from '../cache';
 import { eraseItems, isOpenFor, useQueue } from './items';
+import { retrying } from './retrying';
 
 const FINISHED_KEPT = 50;
 
@@ -21,12 +22,14 @@ async function deliver(item) {
 }
 
 // One refresh covers every item applied so far. Says whether it got through.
-export async function settleApplied() {
+async function settleApplied() {
   const applied = useQueue.getState().items.filter((item) => item.state === 'applied');
   const unshown = applied.filter((item) => !isFinished(item));
   if (unshown.length > 0) {
     const prefixes = new Set([HOME, ...unshown.flatMap((item) => item.refresh)]);
-    if (!(await refresh([...prefixes])) || !isOpenFor(unshown[0])) return false;
+    const refreshed = await refresh([...prefixes]);
+    if (!isOpenFor(unshown[0])) return true;
+    if (!refreshed) return false;
     useQueue.setState(({ finished }) => ({ finished: [...finished, ...unshown].slice(-FINISHED_KEPT) }));
   }
 
@@ -36,3 +39,6 @@ export async function settleApplied() {
   }
   return true;
 }
+
+// Apart from sending, so that a slow read never holds up a write.
+export const settling = retrying(settleApplied);
