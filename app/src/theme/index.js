@@ -6,7 +6,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 
 export const radius = { bar: 4, notice: 8, field: 12, card: 16, large: 20, tile: 24, hero: 32, pill: 999 };
 
-export const sizes = { target: 44, control: 50, icon: 20, column: 560, wideColumn: 1120, dialog: 420 };
+export const sizes = {
+  target: 44,
+  control: 50,
+  icon: 20,
+  column: 560,
+  wideColumn: 1120,
+  form: 460,
+  dialog: 420,
+};
 
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.05)' },
