@@ -1,9 +1,9 @@
 // How dates, durations, distances and counts are written. A date may be a day, an instant, epoch ms or a Date.
 import { daysBetween, localDay } from '@wellbeing/rules/days';
+import { METRES_IN } from '@wellbeing/rules/entry';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-export const METRES_PER_UNIT = { km: 1000, mi: 1609.344 };
 const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -50,14 +50,14 @@ export function formatClock(seconds) {
   return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole % 60)}`;
 }
 
-export const formatDistance = (metres, units) => `${(metres / METRES_PER_UNIT[units]).toFixed(2)} ${units}`;
+export const formatDistance = (metres, units) => `${(metres / METRES_IN[units]).toFixed(2)} ${units}`;
 
 export function formatPace(seconds, metres, units) {
-  const pace = metres > 0 ? formatClock(Math.round((seconds * METRES_PER_UNIT[units]) / metres)) : '–';
+  const pace = metres > 0 ? formatClock(Math.round((seconds * METRES_IN[units]) / metres)) : '–';
   return `${pace} /${units}`;
 }
 
 export function formatSpeed(seconds, metres, units) {
-  const speed = seconds > 0 ? (metres / METRES_PER_UNIT[units] / (seconds / 3600)).toFixed(1) : '–';
+  const speed = seconds > 0 ? (metres / METRES_IN[units] / (seconds / 3600)).toFixed(1) : '–';
   return `${speed} ${units === 'mi' ? 'mph' : 'km/h'}`;
 }

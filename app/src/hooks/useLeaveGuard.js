@@ -12,13 +12,15 @@ const QUESTION = {
   destructive: true,
 };
 
+export const confirmDiscard = (wording) => confirm({ ...QUESTION, ...wording });
+
 export default function useLeaveGuard(hasUnsavedWork, wording) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
   useUnloadWarning(hasUnsavedWork);
   usePreventRemove(Boolean(hasUnsavedWork), async ({ data }) => {
-    if (mayLeave.current || (await confirm({ ...QUESTION, ...wording }))) navigation.dispatch(data.action);
+    if (mayLeave.current || (await confirmDiscard(wording))) navigation.dispatch(data.action);
   });
 
   return function allowLeaving() {

@@ -1,5 +1,4 @@
 // Asks for a work email. On a demo server it also offers the fictional company's people.
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,9 +13,8 @@ import DemoPeople from './components/DemoPeople';
 import Welcome from './components/Welcome';
 import useSignInStep from './useSignInStep';
 
-export default function SignInScreen() {
-  const session = useSession();
-  const [email, setEmail] = useState(session.email ?? '');
+export default function SignInScreen({ email, onChangeEmail }) {
+  const expired = useSession((session) => session.expired);
   const { busy, error, run, retry, clearError } = useSignInStep();
 
   function submit() {
@@ -27,7 +25,7 @@ export default function SignInScreen() {
   }
 
   function edit(text) {
-    setEmail(text);
+    onChangeEmail(text);
     clearError();
   }
 
@@ -35,9 +33,7 @@ export default function SignInScreen() {
   return (
     <Screen variant="tab" contentStyle={styles.page}>
       <Welcome />
-      {session.expired && (
-        <Notice message="Your sign-in has ended. Sign in again, and anything unsent will sync." />
-      )}
+      {expired && <Notice message="Your sign-in has ended. Sign in again, and anything unsent will sync." />}
       <Card style={styles.form}>
         <Heading
           variant="title"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import Button from '../../../components/Button';
 import { LogOut } from '../../../components/icons';
 import { plural } from '../../../data/format';
-import { useQueue } from '../../../services/queue/items';
+import { useUnsentCount } from '../../../hooks/useUnsentCount';
 import { confirm } from '../../../stores/dialog';
 import { signOut } from '../../../stores/session';
 
@@ -23,7 +23,7 @@ function question(unsent) {
 }
 
 export default function SignOutButton() {
-  const unsent = useQueue(({ items }) => items.filter((item) => item.state !== 'applied').length);
+  const unsent = useUnsentCount();
   const [busy, setBusy] = useState(false);
 
   async function askThenSignOut() {
