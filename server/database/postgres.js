@@ -1,0 +1,46 @@
+// PostgreSQL: a pool of connections, and a channel to the other server processes.
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { openChannel } from './channel.js';
+import { statementName } from './prepared.js';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 3;
+
+// Counts, sums and epoch milliseconds all fit a JavaScript number.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// A named statement is parsed and planned once for each connection.
+class PreparingClient extends pg.Client {
+  query(text, values, callback) {
+    const name = statementName(text);
+    return super.query(name ? { name, text } : text, values, callback);
+  }
+}
+
+export function openPostgres(connectionString) {
+  const settings = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const pool = new pg.Pool({ ...settings, Client: PreparingClient });
+  // A broken connection fails its query and leaves the pool. Unheard, its error would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  async function write(work, retriesLeft = DEADLOCK_RETRIES) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || retriesLeft === 0) throw error;
+      return write(work, retriesLeft - 1);
+    }
+  }
+
+  return {
+    db,
+    write,
+    openChannel: (listeners) => openChannel(settings, listeners),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,84 @@
+// SQLite: one connection, with the writes that arrive together committed under one sync to disk.
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+// Bounds how long reads wait behind one batch.
+const WRITES_PER_COMMIT = 64;
+
+export function openSqlite(file) {
+  const handle = new Sqlite(file);
+  handle.pragma('journal_mode = WAL');
+  handle.pragma('synchronous = FULL');
+  handle.pragma('foreign_keys = ON');
+  // Savepoints journal to a temporary file, which needs no durability.
+  handle.pragma('temp_store = MEMORY');
+  // Erased journal text and routes must not linger in free pages.
+  handle.pragma('secure_delete = ON');
+
+  const statements = new LRUCache({ max: 400, memoMethod: (sql) => handle.prepare(sql) });
+  const run = (sql) => statements.memo(sql).run();
+  const db = new Kysely({
+    dialect: new SqliteDialect({
+      database: { prepare: (sql) => statements.memo(sql), close: () => handle.close() },
+    }),
+  });
+
+  // A write that fails is undone alone, unless SQLite gave up the whole transaction (a full disk).
+  async function attempt(connection, write) {
+    run('SAVEPOINT one_write');
+    try {
+      const result = await write.work(connection);
+      return () => write.resolve(result);
+    } catch (error) {
+      if (!handle.inTransaction) throw error;
+      run('ROLLBACK TO one_write');
+      return () => write.reject(error);
+    } finally {
+      if (handle.inTransaction) run('RELEASE one_write');
+    }
+  }
+
+  async function commit(connection, writes) {
+    try {
+      // IMMEDIATE waits for another process's write, where a plain BEGIN would fail later.
+      run('BEGIN IMMEDIATE');
+      const answers = [];
+      for (const write of writes) answers.push(await attempt(connection, write));
+      run('COMMIT');
+      return answers;
+    } finally {
+      if (handle.inTransaction) run('ROLLBACK');
+    }
+  }
+
+  const waiting = [];
+  let draining = null;
+
+  async function drain() {
+    while (waiting.length > 0) {
+      await new Promise(setImmediate);
+      const writes = waiting.splice(0, WRITES_PER_COMMIT);
+      try {
+        const answers = await db.connection().execute((connection) => commit(connection, writes));
+        answers.forEach((answer) => answer());
+      } catch (error) {
+        writes.forEach((write) => write.reject(error));
+      }
+    }
+    draining = null;
+  }
+
+  return {
+    db,
+    write: (work) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    async close() {
+      await draining;
+      handle.close();
+    },
+  };
+}
