@@ -23,6 +23,7 @@ export const LIMITS = {
   // Longer than the app offers, to leave time in the offline queue.
   typedDaysBackAccepted: 40,
   timedDaysBack: 100,
+  recordingSpanDays: 7,
   clockAheadMinutes: 10,
   distanceMetres: 2_000_000,
   lateAnswerHours: 72,

@@ -1,0 +1,34 @@
+// What a set of scored activities adds up to.
+import { minutesOf } from './xp.js';
+
+// `activities` counts everything but answers.
+export const TOTALS = [
+  'xp',
+  'bodyMinutes',
+  'mindMinutes',
+  'spiritEntries',
+  'answers',
+  'activities',
+  'bodyActivities',
+];
+
+const totalsFrom = (valueOf) => Object.fromEntries(TOTALS.map((name) => [name, valueOf(name)]));
+
+export const NO_TOTALS = totalsFrom(() => 0);
+export const addTotals = (a, b) => totalsFrom((name) => a[name] + b[name]);
+export const subtractTotals = (a, b) => totalsFrom((name) => a[name] - b[name]);
+
+export function totalsOf(activities) {
+  const totals = { ...NO_TOTALS };
+  for (const activity of activities) {
+    totals.xp += activity.xp;
+    totals[activity.typeId === 'daily-question' ? 'answers' : 'activities'] += 1;
+    if (activity.pillar === 'spirit') totals.spiritEntries += 1;
+    if (activity.pillar === 'mind') totals.mindMinutes += minutesOf(activity);
+    if (activity.pillar === 'body') {
+      totals.bodyMinutes += minutesOf(activity);
+      totals.bodyActivities += 1;
+    }
+  }
+  return totals;
+}

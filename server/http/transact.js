@@ -1,0 +1,12 @@
+// Runs work in one transaction, and announces what it published only after the commit.
+export async function transact(context, work) {
+  const { database, bus } = context.server;
+  let messages;
+  const result = await database.write((db) => {
+    // A transaction that lost a deadlock is run again from the start.
+    messages = [];
+    return work({ ...context, db, publish: (message) => messages.push(message) });
+  });
+  await bus.publish(...messages);
+  return result;
+}

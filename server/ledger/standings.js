@@ -1,0 +1,67 @@
+// A person's all-time totals and points. This row is also the lock on everything that they own.
+import { extendStreak, streakOver } from '#rules/streak';
+import { addTotals, TOTALS } from '#rules/totals';
+import { pointsEarned } from '#rules/xp';
+import { locking } from '../database/dialect.js';
+import { prepared } from '../database/prepared.js';
+
+const standingOf = (db, { userId }) => db.selectFrom('standings').selectAll().where('userId', '=', userId);
+const selectStanding = prepared(standingOf);
+const selectForUpdate = prepared((db, values) => locking(db, standingOf(db, values)));
+
+export const findStanding = (db, userId) => selectStanding.first(db, { userId });
+
+// Makes one person's writes take turns, until the transaction ends.
+export const lockStanding = (db, userId) => selectForUpdate.first(db, { userId });
+
+// `pointsSpent` includes points that are held. An automatic correction can leave this below zero.
+export const balanceOf = (standing) => standing.pointsEarned - standing.pointsSpent;
+
+const LEDGER_COLUMNS = [
+  ...TOTALS,
+  'xpByRate',
+  'pointsEarned',
+  'lastActiveDay',
+  'lastRun',
+  'longestStreak',
+  'arrivals',
+];
+
+export const saveStanding = prepared((db, standing) =>
+  db
+    .updateTable('standings')
+    .set(Object.fromEntries(LEDGER_COLUMNS.map((column) => [column, standing[column]])))
+    .where('userId', '=', standing.userId),
+);
+
+const selectActiveDays = prepared((db, { userId }) =>
+  db
+    .selectFrom('days')
+    .select('day')
+    .where('userId', '=', userId)
+    .where((eb) => eb.or([eb('activities', '>', 0), eb('answers', '>', 0)]))
+    .orderBy('day'),
+);
+
+async function streakAfter(db, standing, days) {
+  const turned = days.filter(({ before, after }) => (before.length === 0) !== (after.length === 0));
+  const onlyExtends = turned.every(
+    ({ day, after }) => after.length > 0 && day > (standing.lastActiveDay ?? ''),
+  );
+  if (onlyExtends) return turned.map(({ day }) => day).reduce(extendStreak, standing);
+  return streakOver((await selectActiveDays(db, standing)).map(({ day }) => day));
+}
+
+// `days` are settled days in ascending order, already saved.
+export async function standingAfter(db, standing, days) {
+  const xpByRate = JSON.parse(standing.xpByRate);
+  for (const { pointsPerXp, change } of days)
+    xpByRate[pointsPerXp] = (xpByRate[pointsPerXp] ?? 0) + change.xp;
+  return {
+    ...standing,
+    ...(await streakAfter(db, standing, days)),
+    ...days.map(({ change }) => change).reduce(addTotals, standing),
+    xpByRate: JSON.stringify(xpByRate),
+    pointsEarned: pointsEarned(xpByRate),
+  };
+}

@@ -1,0 +1,4 @@
+// This release's version number.
+import { createRequire } from 'node:module';
+
+export const { version } = createRequire(import.meta.url)('../package.json');
