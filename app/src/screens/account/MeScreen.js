@@ -53,6 +53,12 @@ const SETTINGS = {
   tone: 'neutral',
 };
 
+// Tenths matter only while the total is small.
+const hoursIn = (minutes) => (minutes < 600 ? Math.floor(minutes / 6) / 10 : Math.floor(minutes / 60));
+
+const timeSpent = (minutes) =>
+  minutes < 60 ? { value: minutes, unit: 'min' } : { value: formatNumber(hoursIn(minutes)), unit: 'h' };
+
 export default function MeScreen({ navigation }) {
   const home = useHome();
   const me = home.data?.me;
@@ -66,9 +72,9 @@ export default function MeScreen({ navigation }) {
         <>
           <ProfileCard me={me} />
           <Grid columns={3}>
-            <StatTile label="Level" value={me.level} />
-            <StatTile label="Points" value={formatNumber(me.points)} />
-            <StatTile label="Day streak" value={me.streak} />
+            <StatTile tone="body" label="Body" {...timeSpent(me.bodyMinutes)} />
+            <StatTile tone="mind" label="Mind" {...timeSpent(me.mindMinutes)} />
+            <StatTile tone="spirit" label="Spirit entries" value={formatNumber(me.spiritEntries)} />
           </Grid>
         </>
       ) : (

@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import { Building2, Users } from '../../../components/icons';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
+import { plural } from '../../../data/format';
 import { colors, layout, radius, space } from '../../../theme';
 
 export default function ProfileCard({ me }) {
@@ -17,6 +18,7 @@ export default function ProfileCard({ me }) {
             {me.displayName}
           </Text>
           <Text>{me.email}</Text>
+<Text variant="label" tone="brand">{`Level ${me.level} · ${plural(me.points, 'point')}`}</Text>
         </View>
       </View>
       <View style={styles.tags}>
