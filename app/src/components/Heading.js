@@ -5,7 +5,7 @@ import Text from './Text';
 
 export default function Heading({ title, subtitle, action, variant = 'section', align }) {
   return (
-    <View style={[layout.row, variant === 'section' && styles.apart]}>
+    <View style={layout.row}>
       <View style={styles.words}>
         <Text variant={variant} align={align}>
           {title}
@@ -18,6 +18,5 @@ export default function Heading({ title, subtitle, action, variant = 'section', 
 }
 
 const styles = StyleSheet.create({
-  apart: { marginTop: space.sm },
   words: { ...layout.grow, gap: space.xs },
 });

@@ -1,6 +1,6 @@
 // A number between a minus and a plus button.
 import { StyleSheet, View } from 'react-native';
-import { layout, tones } from '../theme';
+import { colors, layout, tones } from '../theme';
 import Field from './Field';
 import IconButton from './IconButton';
 import { Minus, Plus } from './icons';
@@ -17,7 +17,8 @@ export default function Stepper({
   tone = 'brand',
   error,
 }) {
-  const look = { color: tones[tone].ink, background: tones[tone].tint, size: 48 };
+  const { ink, tint } = tones[tone];
+  const look = { color: ink, background: tint, size: 48, style: styles.button };
   return (
     <Field label={label} error={error}>
       <View style={layout.row}>
@@ -44,5 +45,6 @@ export default function Stepper({
 }
 
 const styles = StyleSheet.create({
+  button: { borderWidth: 1, borderColor: colors.border },
   value: { ...layout.grow, textAlign: 'center' },
 });

@@ -14,7 +14,12 @@ export default function BackHeader({ variant, title, action, onBack, close, colu
   const { top } = useSafeAreaInsets();
   const isBand = variant === 'inner';
   const ink = variant === 'flow' ? colors.heading : colors.white;
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
+
+  function goBack() {
+    if (navigation.canGoBack()) navigation.goBack();
+    // A link opened while signed out has nothing beneath it.
+    else navigation.replace(navigation.getState().routeNames[0]);
+  }
 
   return (
     <View style={[{ paddingTop: top }, isBand && styles.band]}>
@@ -46,6 +51,6 @@ export default function BackHeader({ variant, title, action, onBack, close, colu
 
 const styles = StyleSheet.create({
   band: { ...shadows.header, zIndex: 1, backgroundColor: colors.brand },
-  bar: { ...layout.row, minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: { ...layout.row, minHeight: sizes.header, paddingHorizontal: space.lg, paddingVertical: space.sm },
   side: { minWidth: sizes.target },
 });

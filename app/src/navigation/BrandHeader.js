@@ -4,16 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandMark from '../components/BrandMark';
 import Gradient from '../components/Gradient';
 import Text from '../components/Text';
-import { colors, gradients, layout, shadows, space } from '../theme';
+import { colors, gradients, layout, shadows, sizes, space } from '../theme';
 
-// The name lies on the darker part; the cyan is kept for the far end.
-const STOPS = [...gradients.brand, gradients.bright[1]];
 const STOP_PLACES = [0, 0.66, 1];
 
 export default function BrandHeader() {
   const { top } = useSafeAreaInsets();
   return (
-    <Gradient colors={STOPS} locations={STOP_PLACES} style={[styles.band, { paddingTop: top + space.lg }]}>
+    <Gradient
+      colors={gradients.header}
+      locations={STOP_PLACES}
+      style={[styles.band, { paddingTop: top, minHeight: top + sizes.header }]}
+    >
       <BrandMark size={28} />
       <Text variant="caption" weight="600" color={colors.white} allowFontScaling={false} style={styles.name}>
         TREFOIL
@@ -29,7 +31,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     gap: space.sm,
-    paddingBottom: space.lg,
   },
   name: { letterSpacing: 2.5 },
 });

@@ -5,7 +5,7 @@ import useReducedMotion from '../hooks/useReducedMotion';
 import AuthScreen from '../screens/auth/AuthScreen';
 import { useSession } from '../stores/session';
 import { colors } from '../theme';
-import { signedInLinking, signedOutLinking } from './linking';
+import linking from './linking';
 import { navigationRef } from './navigationRef';
 import OnDemandScreen from './OnDemandScreen';
 import RoleGate from './RoleGate';
@@ -44,13 +44,9 @@ export default function RootNavigator() {
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      linking={userId ? signedInLinking : signedOutLinking}
-      documentTitle={documentTitle}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={documentTitle}>
       <Stack.Navigator
+        // A link followed while signed out opens once the person has signed in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenLayout={withinBoundary}
         screenOptions={{ headerShown: false, animation: 'fade' }}

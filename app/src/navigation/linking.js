@@ -8,11 +8,8 @@ const screens = {
   ...Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }])),
 };
 
-// The first screen lies beneath whatever a link opens, so there is always a way back.
-const linkingOver = (initialRouteName) => ({
+// The tabs lie beneath whatever a link opens, so there is a way back.
+export default {
   prefixes: ['trefoil://'],
-  config: { path: Platform.OS === 'web' ? 'app' : undefined, initialRouteName, screens },
-});
-
-export const signedInLinking = linkingOver('Tabs');
-export const signedOutLinking = linkingOver('SignIn');
+  config: { path: Platform.OS === 'web' ? 'app' : undefined, initialRouteName: 'Tabs', screens },
+};

@@ -35,6 +35,8 @@ export const gradients = {
   brand: ['#166CB5', '#0B7BB8'],
   // Too light to carry text.
   bright: ['#166CB5', '#31C6FE'],
+  // Carries text in its first two thirds only.
+  header: ['#145DA6', '#0B7BB8', '#17A0DE'],
   wash: ['#F0F9FF', '#E0F2FE'],
   gold: ['#FFD700', '#FDB931'],
   hero: ['#6D3FD1', '#2F66D6', '#0B7BB8'],
@@ -43,7 +45,7 @@ export const gradients = {
 // `ink` is text on white or on `tint`; white text may lie on `fill`; `bright` is for bars and emblems.
 export const tones = {
   brand: { ink: colors.brand, tint: '#EFF6FF', fill: gradients.brand, bright: gradients.bright },
-  body: { ink: '#C2410C', tint: '#FFF4ED', fill: ['#C2410C', '#BE123C'], bright: ['#FF8C42', '#FF6B6B'] },
+  body: { ink: '#C2410C', tint: '#FFF4ED', fill: ['#C94A08', '#D0402B'], bright: ['#FF8C42', '#FF6B6B'] },
   mind: { ink: '#2563EB', tint: '#E8F4FD', fill: ['#2563EB', '#0B7BB8'], bright: ['#3B82F6', '#38BDF8'] },
   spirit: { ink: '#9333EA', tint: '#F5F0FF', fill: ['#7C3AED', '#9333EA'], bright: ['#8B5CF6', '#C084FC'] },
   success: {

@@ -10,6 +10,7 @@ export const sizes = {
   target: 44,
   control: 50,
   icon: 20,
+  header: 64,
   column: 560,
   wideColumn: 1120,
   form: 460,

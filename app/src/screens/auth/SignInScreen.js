@@ -31,15 +31,11 @@ export default function SignInScreen({ email, onChangeEmail }) {
 
   const emailError = error?.fields?.email;
   return (
-    <Screen variant="tab" contentStyle={styles.page}>
+    <Screen title="Sign in" onBack={null} contentStyle={styles.page}>
       <Welcome />
       {expired && <Notice message="Your sign-in has ended. Sign in again, and anything unsent will sync." />}
       <Card style={styles.form}>
-        <Heading
-          variant="title"
-          title="Sign in"
-          subtitle="We'll email you a six-digit code. No password needed."
-        />
+        <Heading title="Welcome" subtitle="No password: we'll email you a code." />
         <TextField
           label="Work email"
           icon={Mail}

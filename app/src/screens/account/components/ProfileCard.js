@@ -18,7 +18,7 @@ export default function ProfileCard({ me }) {
             {me.displayName}
           </Text>
           <Text>{me.email}</Text>
-<Text variant="label" tone="brand">{`Level ${me.level} · ${plural(me.points, 'point')}`}</Text>
+          <Text variant="label" tone="brand">{`Level ${me.level} · ${plural(me.points, 'point')}`}</Text>
         </View>
       </View>
       <View style={styles.tags}>

@@ -1,8 +1,8 @@
-// The mark on its disc, over a line that says what the app is for.
+// The mark on its disc, over the app's name and what it is for.
 import { StyleSheet, View } from 'react-native';
 import BrandMark from '../../../components/BrandMark';
 import Gradient from '../../../components/Gradient';
-import Text from '../../../components/Text';
+import Heading from '../../../components/Heading';
 import { gradients, layout, radius, shadows, space } from '../../../theme';
 
 export default function Welcome() {
@@ -11,14 +11,24 @@ export default function Welcome() {
       <Gradient colors={gradients.bright} direction="diagonal" style={styles.disc}>
         <BrandMark size={52} />
       </Gradient>
-      <Text variant="strong" align="center">
-        Body, mind and spirit, a little every day
-      </Text>
+      <Heading
+        variant="title"
+        align="center"
+        title="Trefoil"
+        subtitle="Body, mind and spirit, a little every day"
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
-  disc: { ...layout.centred, ...shadows.button, width: 80, height: 80, borderRadius: radius.pill },
+  welcome: { gap: space.md, paddingBottom: space.xs },
+  disc: {
+    ...layout.centred,
+    ...shadows.button,
+    alignSelf: 'center',
+    width: 80,
+    height: 80,
+    borderRadius: radius.pill,
+  },
 });
