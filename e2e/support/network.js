@@ -1,0 +1,29 @@
+// Takes one browser off the network and back, as airplane mode would.
+
+// Chromium's offline switch leaves open sockets open, which a lost network does not.
+export function dropSocketsWhenOffline(context) {
+  return context.addInitScript(() => {
+    window.WebSocket = class extends WebSocket {
+      constructor(...args) {
+        super(...args);
+        window.addEventListener('offline', () => this.close(), { once: true });
+      }
+    };
+  });
+}
+
+async function setOnline(page, online) {
+  await page.context().setOffline(!online);
+  await page.waitForFunction((expected) => navigator.onLine === expected, online);
+}
+
+// The app starts fetching its other screens a second after Home shows, one after another.
+const QUIET_MS = 1500;
+
+export async function goOffline(page) {
+  const asksForScript = () => page.waitForRequest(/\.js$/, { timeout: QUIET_MS }).then(Boolean, () => false);
+  while (await asksForScript());
+  await setOnline(page, false);
+}
+
+export const goOnline = (page) => setOnline(page, true);
