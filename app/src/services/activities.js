@@ -3,9 +3,13 @@ import { activityType } from '@wellbeing/rules/catalogue';
 import { dayOf } from '@wellbeing/rules/days';
 import { randomUUID } from 'expo-crypto';
 import { formatDuration } from '../data/format';
-import { enqueue } from './queue';
+import { useConnection } from './connection';
+import { ApiError } from './http';
+import { discardItem, enqueue } from './queue';
+import { findItem, useQueue } from './queue/items';
 
-const AFFECTED_PATHS = ['/activities', '/history', '/challenges', '/badges', '/goal'];
+export const AFFECTED_PATHS = ['/activities', '/history', '/challenges', '/badges', '/goal', '/imports'];
+const PATIENCE_MS = 3000;
 
 const asExpected = (activity) => ({
   ...activity,
@@ -15,14 +19,16 @@ const asExpected = (activity) => ({
 
 const describe = ({ typeId, durationSec }) => `${activityType(typeId).name}, ${formatDuration(durationSec)}`;
 
-const queueChange = (activity, { previous, ...write }) =>
-  enqueue({
+function queueChange(activity, { previous, ...write }) {
+  const isCorrectable = activity.source === 'manual' && write.method !== 'DELETE';
+  return enqueue({
     kind: 'activity',
     recordId: activity.id,
     refresh: AFFECTED_PATHS,
-    meta: { activity, previous },
+    meta: { activity, previous, edit: isCorrectable ? { screen: 'LogForm' } : undefined },
     ...write,
   });
+}
 
 // Takes the body of POST /activities, with or without an id.
 export function saveActivity(fields) {
@@ -30,7 +36,7 @@ export function saveActivity(fields) {
   return queueChange(asExpected(body), { label: describe(body), method: 'POST', path: '/activities', body });
 }
 
-export function editActivity(previous, changes) {
+export function editActivity(previous, changes, { replaces } = {}) {
   const activity = asExpected({ ...previous, ...changes });
   return queueChange(activity, {
     label: `Change to ${describe(activity)}`,
@@ -38,6 +44,7 @@ export function editActivity(previous, changes) {
     path: `/activities/${activity.id}`,
     body: changes,
     previous,
+    replaces,
   });
 }
 
@@ -47,3 +54,30 @@ export const deleteActivity = (activity) =>
     method: 'DELETE',
     path: `/activities/${activity.id}`,
   });
+
+function answerOrTimeout(key) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, useConnection.getState().online ? PATIENCE_MS : 0);
+    const stopWatching = useQueue.subscribe(finishIfAnswered);
+    finishIfAnswered();
+
+    function finishIfAnswered() {
+      if (findItem(key)?.state !== 'queued') finish();
+    }
+
+    function finish() {
+      clearTimeout(timer);
+      stopWatching();
+      resolve(findItem(key));
+    }
+  });
+}
+
+// Waits a moment for a queued change, and says whether it was applied in that time. A refusal is thrown and
+// leaves the queue: the screen that made the change is still there to explain it.
+export async function settleNow(key) {
+  const item = await answerOrTimeout(key);
+  if (item?.state !== 'refused') return item?.state !== 'queued';
+  await discardItem(key);
+  throw new ApiError(item.error);
+}

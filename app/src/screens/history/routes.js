@@ -1,2 +1,4 @@
-// TO FILL (logging)
-export default [];
+// The screens behind the History tab.
+export default [
+  { name: 'ActivityDetail', path: 'activities/:id', load: () => import('./ActivityDetailScreen') },
+];

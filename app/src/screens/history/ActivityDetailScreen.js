@@ -1,0 +1,59 @@
+// One activity: its numbers, its route, its XP and the challenges that it counted toward.
+import { localDay } from '@wellbeing/rules/days';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import { BookOpen, MessageCircle, Pencil } from '../../components/icons';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import { useActivity } from '../../hooks/useActivity';
+import CountedToward from '../challenges/components/CountedToward';
+import RoutePreview from '../gps/components/RoutePreview';
+import ActivityFacts from './components/ActivityFacts';
+import DeleteActivity from './components/DeleteActivity';
+import XpStory from './components/XpStory';
+
+// Journal entries and answers are changed on their own screens; breathing and focus sessions not at all.
+function editorOf({ id, typeId, pillar, day }) {
+  if (pillar === 'body')
+    return { title: 'Edit', icon: Pencil, screen: 'LogForm', params: { activityId: id } };
+  if (typeId === 'journal')
+    return { title: 'Open the entry', icon: BookOpen, screen: 'JournalEntry', params: { id } };
+  if (typeId === 'daily-question' && day === localDay(new Date())) {
+    return { title: 'See your answer', icon: MessageCircle, screen: 'Question' };
+  }
+  return null;
+}
+
+export default function ActivityDetailScreen({ navigation, route }) {
+  // While its deletion awaits a verdict, the activity is gone from the data but stays on screen.
+  const [deleting, setDeleting] = useState(null);
+  const query = useActivity(deleting ? null : route.params.id);
+  const activity = deleting ?? query.data;
+
+  if (!activity || query.error) {
+    return (
+      <Screen title="Activity">
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const editor = editorOf(activity);
+  return (
+    <Screen title="Activity">
+      <ActivityFacts activity={activity} />
+      <RoutePreview activity={activity} />
+      <XpStory activity={activity} />
+      <CountedToward activity={activity} />
+      {editor && (
+        <Button
+          variant="secondary"
+          icon={editor.icon}
+          title={editor.title}
+          onPress={() => navigation.navigate(editor.screen, editor.params)}
+        />
+      )}
+      {activity.durationSec > 0 && <DeleteActivity activity={activity} onDeleting={setDeleting} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+// The Body pillar in the picker: recents and favourites first, then GPS, popular types and the categories.
+import { useNavigation } from '@react-navigation/native';
+import { activityType } from '@wellbeing/rules/catalogue';
+import Grid from '../../../components/Grid';
+import GridTile from '../../../components/GridTile';
+import Heading from '../../../components/Heading';
+import Row from '../../../components/Row';
+import Section from '../../../components/Section';
+import { iconOf } from '../../../data/activityIcons';
+import { useFavouriteTypes } from '../../../hooks/useFavouriteTypes';
+import { useRecentBodyActivities } from '../../../hooks/useActivities';
+import { openType, POPULAR_TYPES, repeatsOf, SHELVES } from '../choices';
+import GpsPrompt from './GpsPrompt';
+import RepeatTiles from './RepeatTiles';
+
+const RECENTS_SHOWN = 4;
+
+export default function BodyChoices() {
+  const navigation = useNavigation();
+  const repeats = repeatsOf(useRecentBodyActivities(), RECENTS_SHOWN);
+  const favourites = useFavouriteTypes().ids.map(activityType).filter(Boolean);
+  const offered = new Set([...repeats.map(({ typeId }) => typeId), ...favourites.map(({ id }) => id)]);
+  const popular = offered.size < RECENTS_SHOWN ? POPULAR_TYPES.filter(({ id }) => !offered.has(id)) : [];
+
+  const tiles = (title, types) =>
+    types.length > 0 && (
+      <>
+        <Heading title={title} />
+        <Grid>
+          {types.map((type) => (
+            <GridTile
+              key={type.id}
+              label={type.name}
+              icon={iconOf(type)}
+              tone="body"
+              title={type.name}
+              hint={`${type.xpPerMinute} XP a minute`}
+              onPress={() => openType(navigation, type.id)}
+            />
+          ))}
+        </Grid>
+      </>
+    );
+
+  return (
+    <>
+      <GpsPrompt />
+      <RepeatTiles title="Recent" repeats={repeats} />
+      {tiles('Favourites', favourites)}
+      {tiles('Popular', popular)}
+      <Heading title="Browse" />
+      <Section>
+        {SHELVES.map((shelf) => (
+          <Row
+            key={shelf.id}
+            label={`${shelf.name}, ${shelf.types.length} activities`}
+            icon={iconOf(shelf)}
+            tone="body"
+            title={shelf.name}
+            value={shelf.types.length}
+            onPress={() => navigation.navigate('LogCategory', { id: shelf.id })}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}

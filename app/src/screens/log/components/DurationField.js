@@ -1,0 +1,48 @@
+// The form's duration: common lengths in one tap, or any length typed.
+import { Platform, View } from 'react-native';
+import ChipRow from '../../../components/ChipRow';
+import { Clock } from '../../../components/icons';
+import TextField from '../../../components/TextField';
+import { formatDuration } from '../../../data/format';
+
+const PRESETS = [10, 15, 20, 30, 45, 60, 90].map((minutes) => ({
+  value: minutes * 60,
+  label: `${minutes} min`,
+}));
+
+// A number pad has no colon and no "h".
+const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
+
+export default function DurationField({ form }) {
+  const { durationSec } = form.activity;
+  const setText = form.change('duration');
+  const isPlainMinutes = /^\d*$/.test(form.fields.duration.trim()) && durationSec < 3600;
+  const reading = durationSec ? `= ${formatDuration(durationSec)}` : undefined;
+
+  return (
+    <View>
+      <TextField
+        label="Duration"
+        icon={Clock}
+        placeholder="45, 1:30 or 1h 30"
+        suffix={isPlainMinutes ? 'min' : reading}
+        keyboardType={KEYBOARD}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        enterKeyHint="done"
+        value={form.fields.duration}
+        error={form.errors.durationSec}
+        onChangeText={setText}
+      />
+      <ChipRow
+        scroll
+        label="Common lengths"
+        tone="body"
+        options={PRESETS}
+        value={durationSec}
+        onChange={(seconds) => setText(String(seconds / 60))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+// The way from typing an activity to recording it live.
+import { useNavigation } from '@react-navigation/native';
+import Card from '../../../components/Card';
+import { MapPin } from '../../../components/icons';
+import Row from '../../../components/Row';
+
+export default function GpsPrompt({ typeId }) {
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <Row
+        label="Record with GPS"
+        icon={MapPin}
+        title="Record with GPS"
+        hint="Heading out now? Get a live map and pace."
+        onPress={() => navigation.navigate('GpsRecord', typeId && { typeId })}
+      />
+    </Card>
+  );
+}

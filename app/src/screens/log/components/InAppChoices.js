@@ -1,0 +1,65 @@
+// The Mind and Spirit pillars in the picker, whose activities are done in the app.
+import { useNavigation } from '@react-navigation/native';
+import { activityType } from '@wellbeing/rules/catalogue';
+import { ANSWER_XP, JOURNAL_XP } from '@wellbeing/rules/xp';
+import Grid from '../../../components/Grid';
+import GridTile from '../../../components/GridTile';
+import Heading from '../../../components/Heading';
+import { BookOpen } from '../../../components/icons';
+import { iconOf } from '../../../data/activityIcons';
+import { openType } from '../choices';
+
+const PAGES = {
+  mind: {
+    title: 'Take a moment',
+    subtitle: 'A few quiet minutes count as much as a walk.',
+    hints: {
+      breathing: 'Follow the circle for a few minutes',
+      focus: 'One thing at a time, on a timer',
+      'daily-question': 'Answered in seconds',
+    },
+  },
+  spirit: {
+    title: 'Notice the good',
+    subtitle: 'Only you can read what you write.',
+    hints: { journal: 'Three good things and a reflection' },
+  },
+};
+const FIXED_XP = { 'daily-question': ANSWER_XP, journal: JOURNAL_XP };
+
+export default function InAppChoices({ pillar }) {
+  const navigation = useNavigation();
+  const { title, subtitle, hints } = PAGES[pillar];
+  return (
+    <>
+      <Heading title={title} subtitle={subtitle} />
+      <Grid>
+        {Object.keys(hints)
+          .map(activityType)
+          .map((type, index) => (
+            <GridTile
+              key={type.id}
+              label={type.name}
+              icon={iconOf(type)}
+              tone={pillar}
+              filled={index === 0}
+              title={type.name}
+              hint={hints[type.id]}
+              badge={FIXED_XP[type.id] ? `${FIXED_XP[type.id]} XP` : `${type.xpPerMinute} XP/min`}
+              onPress={() => openType(navigation, type.id)}
+            />
+          ))}
+        {pillar === 'spirit' && (
+          <GridTile
+            label="Past entries"
+            icon={BookOpen}
+            tone="spirit"
+            title="Past entries"
+            hint="Read back what you wrote"
+            onPress={() => navigation.navigate('Journal')}
+          />
+        )}
+      </Grid>
+    </>
+  );
+}
