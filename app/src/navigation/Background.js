@@ -5,7 +5,7 @@ import { useOnline } from '../hooks/useOnline';
 import routes from './routes';
 import useOnDemand, { preload } from './useOnDemand';
 
-const PREFETCH_DELAY_MS = 1000;
+const PREFETCH_DELAY_MS = 300;
 
 const loadWatchers = () => import('./Watchers');
 

@@ -1,0 +1,41 @@
+// Asking questions with `confirm()`.
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { confirm } from '../stores/dialog';
+import ConfirmHost from './ConfirmHost';
+import Dialog from './Dialog';
+
+function ask(title) {
+  let answer;
+  act(() => {
+    answer = confirm({ title, confirmLabel: 'Yes' });
+  });
+  return answer;
+}
+
+test("questions wait their turn, and Android's back button answers no", async () => {
+  render(<ConfirmHost />);
+  const answers = [ask('First?'), ask('Second?')];
+  expect(screen.queryByText('Second?')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  fireEvent(screen.getByText('Second?'), 'requestClose');
+  expect(await Promise.all(answers)).toEqual([true, false]);
+});
+
+test('over an open dialog, the question is drawn once and from inside it, as iOS needs', async () => {
+  render(<ConfirmHost />);
+  const answer = ask('Discard?');
+  screen.rerender(
+    <>
+      <ConfirmHost />
+      <Dialog title="Edit" />
+    </>,
+  );
+
+  const [dialog] = screen.UNSAFE_getAllByType(Modal);
+  expect(within(dialog).getByText('Edit')).toBeTruthy();
+  expect(within(dialog).getByText('Discard?')).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  expect(await answer).toBe(true);
+});
