@@ -6,7 +6,7 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#166CB5';
 const FONT_WEIGHTS = { Light: 300, Regular: 400, Medium: 500, SemiBold: 600, Bold: 700 };
 
-const serverUrl = process.env.SERVER_URL?.trim() || 'http://localhost:3000';
+const serverUrl = process.env.SERVER_URL?.trim() || 'http://localhost:4700';
 const appId = process.env.APP_ID?.trim() || 'org.example.trefoil';
 const buildNumber = process.env.BUILD_NUMBER?.trim() || '1';
 

@@ -1,10 +1,11 @@
 // Draws the question that `confirm()` is asking.
 import { useEffect, useId } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { addHost, answerQuestion, useDialogs } from '../stores/dialog';
 import { space } from '../theme';
 import Button from './Button';
 import DialogFrame from './DialogFrame';
+import Scroller from './Scroller';
 import Text from './Text';
 
 export default function ConfirmHost() {
@@ -17,7 +18,7 @@ export default function ConfirmHost() {
   const cancel = () => answerQuestion(false);
   return (
     <DialogFrame label={title} onClose={cancel}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <Text variant="section" align="center">
           {title}
         </Text>
@@ -30,7 +31,7 @@ export default function ConfirmHost() {
           />
           {cancelLabel && <Button title={cancelLabel} variant="plain" tone="neutral" onPress={cancel} />}
         </View>
-      </ScrollView>
+      </Scroller>
     </DialogFrame>
   );
 }

@@ -1,6 +1,5 @@
 // Asking questions with `confirm()`.
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import { confirm } from '../stores/dialog';
 import ConfirmHost from './ConfirmHost';
 import Dialog from './Dialog';
@@ -33,8 +32,7 @@ test('over an open dialog, the question is drawn once and from inside it, as iOS
     </>,
   );
 
-  const [dialog] = screen.UNSAFE_getAllByType(Modal);
-  expect(within(dialog).getByText('Edit')).toBeTruthy();
+  const dialog = screen.getByLabelText('Edit');
   expect(within(dialog).getByText('Discard?')).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
   expect(await answer).toBe(true);

@@ -1,11 +1,12 @@
 // A dialog with a title, a close button, a scrolling body and a fixed footer; `hero` gives it a gradient top.
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../theme';
 import ConfirmHost from './ConfirmHost';
 import DialogFrame from './DialogFrame';
 import Hero from './Hero';
 import IconButton from './IconButton';
 import { X } from './icons';
+import Scroller from './Scroller';
 import Text from './Text';
 
 export default function Dialog({ visible = true, title, subtitle, hero, tone, onClose, footer, children }) {
@@ -23,9 +24,7 @@ export default function Dialog({ visible = true, title, subtitle, hero, tone, on
         </View>
         <IconButton icon={X} label="Close" color={ink} onPress={onClose} />
       </Top>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
+      <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </DialogFrame>
   );

@@ -1,12 +1,13 @@
 // The frame of every screen: header, scrolling column, pinned footer, safe areas and the keyboard.
 import { useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackHeader from '../navigation/BackHeader';
 import BrandHeader from '../navigation/BrandHeader';
 import FocusedStatusBar from '../navigation/FocusedStatusBar';
 import { colors, gradients, layout, sizes, space } from '../theme';
 import Gradient from './Gradient';
+import Scroller from './Scroller';
 
 export default function Screen({
   variant = 'inner',
@@ -43,9 +44,8 @@ export default function Screen({
       {variant === 'tab' ? <BrandHeader /> : <BackHeader variant={variant} column={column} {...header} />}
       <KeyboardAvoidingView behavior="padding" style={layout.grow}>
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrolled, { paddingBottom: contentBottom }]}
             refreshControl={
               onRefresh && (
@@ -54,7 +54,7 @@ export default function Screen({
             }
           >
             <View style={[column, styles.content, contentStyle]}>{children}</View>
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[column, layout.grow, { marginBottom: contentBottom }, contentStyle]}>{children}</View>
         )}
