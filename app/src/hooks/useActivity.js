@@ -1,17 +1,13 @@
 // One activity as a query: from the server, or else from a list already on the device or from the offline queue.
 import { useMemo } from 'react';
 import { withPending } from '../data/pendingActivities';
-import { queryClient } from '../services/cache';
+import { cachedActivityLists } from '../services/activities';
 import { useQueued } from './useQueued';
 import { useServerData } from './useServerData';
 
-const isList = ({ queryKey: [path] }) => /^\/activities(\?|$)/.test(path);
-
 // The freshest cached list that has the activity; its neighbours are needed to score its day.
 function cachedListWith(id) {
-  const lists = queryClient
-    .getQueryCache()
-    .findAll({ predicate: isList })
+  const lists = cachedActivityLists()
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(({ state: { data } }) => data?.pages?.flatMap((page) => page.items) ?? []);
   return lists.find((list) => list.some((activity) => activity.id === id)) ?? lists[0] ?? [];

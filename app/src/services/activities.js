@@ -3,6 +3,7 @@ import { activityType } from '@wellbeing/rules/catalogue';
 import { dayOf } from '@wellbeing/rules/days';
 import { randomUUID } from 'expo-crypto';
 import { formatDuration } from '../data/format';
+import { queryClient } from './cache';
 import { useConnection } from './connection';
 import { ApiError } from './http';
 import { discardItem, enqueue } from './queue';
@@ -30,8 +31,24 @@ function queueChange(activity, { previous, ...write }) {
   });
 }
 
+export const cachedActivityLists = () =>
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey: [path] }) => /^\/activities(\?|$)/.test(path) });
+
+// A refresh fetches again every page that a list holds, which after a long scroll would slow each new save.
+function forgetOlderPages() {
+  for (const { queryKey, state } of cachedActivityLists().filter(
+    (list) => list.state.data?.pages?.length > 1,
+  )) {
+    const firstPage = { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) };
+    queryClient.setQueryData(queryKey, firstPage, { updatedAt: state.dataUpdatedAt });
+  }
+}
+
 // Takes the body of POST /activities, with or without an id.
 export function saveActivity(fields) {
+  forgetOlderPages();
   const body = { ...fields, id: fields.id ?? randomUUID() };
   return queueChange(asExpected(body), { label: describe(body), method: 'POST', path: '/activities', body });
 }

@@ -1,6 +1,7 @@
 // One activity: its numbers, its route, its XP and the challenges that it counted toward.
+import { useIsFocused } from '@react-navigation/native';
 import { localDay } from '@wellbeing/rules/days';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Button from '../../components/Button';
 import { BookOpen, MessageCircle, Pencil } from '../../components/icons';
 import QueryState from '../../components/QueryState';
@@ -30,7 +31,16 @@ export default function ActivityDetailScreen({ navigation, route }) {
   const query = useActivity(deleting ? null : route.params.id);
   const activity = deleting ?? query.data;
 
-  if (!activity || query.error) {
+  // A journal entry is deleted on its own screen, which then comes back to this one.
+  const isShown = Boolean(activity) && !query.error;
+  const wasShown = useRef(false);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isShown) wasShown.current = true;
+    else if (wasShown.current && isFocused) navigation.goBack();
+  }, [isShown, isFocused, navigation]);
+
+  if (!isShown) {
     return (
       <Screen title="Activity">
         <QueryState query={query} />

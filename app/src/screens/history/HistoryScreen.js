@@ -54,7 +54,7 @@ export default function HistoryScreen({ navigation }) {
   const header = (
     <View style={styles.header}>
       <Heading variant="title" title="History" action={<ViewSwitch value={view} onChange={showView} />} />
-      <MonthCard month={month} totals={totals} isLatest={!pastMonth} onChange={showMonth} />
+      <MonthCard month={month} totals={totals} latestMonth={monthOf(today)} onChange={showMonth} />
       <ChipRow scroll label="Pillar" options={FILTERS} value={pillar} onChange={setPillar} />
       {view === 'calendar' && (
         <MonthCalendar

@@ -6,6 +6,8 @@ import { LIMITS } from '@wellbeing/rules/limits';
 import { minutesOf, scoreDay } from '@wellbeing/rules/xp';
 import { formatDistance, formatDuration, formatMinutes, toDate } from '../../data/format';
 
+export const PRESET_MINUTES = [10, 20, 30, 45, 60, 90];
+
 // Faster than any sport averages: most likely metres typed as kilometres.
 const FASTEST_KM_PER_HOUR = 120;
 
@@ -22,6 +24,10 @@ export const fieldsOf = (activity, units) => ({
   day: activity.day,
   buddy: Boolean(activity.buddy),
 });
+
+// A tapped preset is no loss to leave behind.
+export const holdsTypedText = ({ duration, distance }) =>
+  Boolean(distance || (duration && !PRESET_MINUTES.includes(Number(duration))));
 
 // A typed entry has no time of day. Noon keeps a past one clear of clock changes.
 function instantOn(day, now) {

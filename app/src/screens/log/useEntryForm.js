@@ -11,7 +11,7 @@ import { editActivity, saveActivity, settleNow } from '../../services/activities
 import { discardItem } from '../../services/queue';
 import { confirm } from '../../stores/dialog';
 import { toast } from '../../stores/toast';
-import { changesFrom, fieldsOf, gainOf, readForm, typedMinutesWith } from './entryForm';
+import { changesFrom, fieldsOf, gainOf, holdsTypedText, readForm, typedMinutesWith } from './entryForm';
 
 const confirmLongDay = (minutes) =>
   confirm({
@@ -28,9 +28,7 @@ export function useEntryForm({ initial, saved, replaces }) {
   const [edits, setEdits] = useState({});
   const [status, setStatus] = useState({});
   const isSaving = useRef(false);
-  const allowLeaving = useLeaveGuard(
-    saved ? Object.keys(edits).length > 0 : edits.duration || edits.distance,
-  );
+  const allowLeaving = useLeaveGuard(saved ? Object.keys(edits).length > 0 : holdsTypedText(edits));
 
   const fields = { ...fieldsOf(initial, units), ...edits };
   const sameDay = useActivitiesOn(fields.day);

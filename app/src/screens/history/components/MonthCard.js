@@ -1,14 +1,17 @@
 // Steps from month to month, and shows each pillar's total in it.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
-import { ChevronLeft, ChevronRight } from '../../../components/icons';
+import { ChevronDown, ChevronLeft, ChevronRight } from '../../../components/icons';
 import StatTile from '../../../components/StatTile';
 import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import { joinFacts } from '../../../data/activityText';
 import { formatMonth, formatNumber, plural } from '../../../data/format';
-import { layout, radius, space } from '../../../theme';
+import { colors, layout, radius, space } from '../../../theme';
 import { monthAfter, monthBefore } from '../months';
+import MonthPicker from './MonthPicker';
 
 const TILES = [
   { tone: 'body', total: 'bodyMinutes', label: 'Body minutes' },
@@ -19,23 +22,29 @@ const TILES = [
 const summaryOf = ({ activities, answers, xp }) =>
   joinFacts(plural(activities + answers, 'activity', 'activities'), `${formatNumber(xp)} XP`);
 
-export default function MonthCard({ month, totals, isLatest, onChange }) {
+export default function MonthCard({ month, totals, latestMonth, onChange }) {
+  const [isPicking, setIsPicking] = useState(false);
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
         <IconButton icon={ChevronLeft} label="Previous month" onPress={() => onChange(monthBefore(month))} />
-        <View aria-live="polite" style={layout.grow}>
-          <Text variant="strong" align="center">
-            {formatMonth(month)}
-          </Text>
+        <Touchable
+          accessibilityHint="Choose a month"
+          style={[layout.grow, layout.centred]}
+          onPress={() => setIsPicking(true)}
+        >
+          <View aria-live="polite" style={styles.name}>
+            <Text variant="strong">{formatMonth(month)}</Text>
+            <ChevronDown size={16} color={colors.hint} />
+          </View>
           <Text variant="caption" align="center">
             {totals ? summaryOf(totals) : '–'}
           </Text>
-        </View>
+        </Touchable>
         <IconButton
           icon={ChevronRight}
           label="Next month"
-          disabled={isLatest}
+          disabled={month === latestMonth}
           onPress={() => onChange(monthAfter(month))}
         />
       </View>
@@ -46,11 +55,20 @@ export default function MonthCard({ month, totals, isLatest, onChange }) {
           </View>
         ))}
       </View>
+      {isPicking && (
+        <MonthPicker
+          value={month}
+          latest={latestMonth}
+          onChange={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.large },
+  name: { ...layout.row, gap: space.xs },
   tiles: { flexDirection: 'row', gap: space.sm },
 });

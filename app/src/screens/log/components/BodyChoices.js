@@ -30,7 +30,6 @@ export default function BodyChoices() {
           {types.map((type) => (
             <GridTile
               key={type.id}
-              label={type.name}
               icon={iconOf(type)}
               tone="body"
               title={type.name}
@@ -53,7 +52,6 @@ export default function BodyChoices() {
         {SHELVES.map((shelf) => (
           <Row
             key={shelf.id}
-            label={`${shelf.name}, ${shelf.types.length} activities`}
             icon={iconOf(shelf)}
             tone="body"
             title={shelf.name}

@@ -1,14 +1,13 @@
 // The form's duration: common lengths in one tap, or any length typed.
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import ChipRow from '../../../components/ChipRow';
 import { Clock } from '../../../components/icons';
 import TextField from '../../../components/TextField';
 import { formatDuration } from '../../../data/format';
+import { space } from '../../../theme';
+import { PRESET_MINUTES } from '../entryForm';
 
-const PRESETS = [10, 15, 20, 30, 45, 60, 90].map((minutes) => ({
-  value: minutes * 60,
-  label: `${minutes} min`,
-}));
+const PRESETS = PRESET_MINUTES.map((minutes) => ({ value: minutes * 60, label: `${minutes} min` }));
 
 // A number pad has no colon and no "h".
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
@@ -20,7 +19,7 @@ export default function DurationField({ form }) {
   const reading = durationSec ? `= ${formatDuration(durationSec)}` : undefined;
 
   return (
-    <View>
+    <View style={styles.field}>
       <TextField
         label="Duration"
         icon={Clock}
@@ -36,7 +35,6 @@ export default function DurationField({ form }) {
         onChangeText={setText}
       />
       <ChipRow
-        scroll
         label="Common lengths"
         tone="body"
         options={PRESETS}
@@ -46,3 +44,7 @@ export default function DurationField({ form }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+});

@@ -68,10 +68,10 @@ export default function Earnings({ activity, reply, isDelayed }) {
         />
       </View>
       <Grid>
-        <StatTile tone={type.pillar} label="XP earned" value={`+${formatNumber(xp)}`} unit="XP" />
+        <StatTile tone={type.pillar} label="Toward your level" value={`+${formatNumber(xp)}`} unit="XP" />
         {points !== undefined && (
           <StatTile
-            label="Points earned"
+            label="To spend on rewards"
             value={`+${formatNumber(points)}`}
             unit={points === 1 ? 'point' : 'points'}
           />

@@ -9,10 +9,9 @@ export default function GpsPrompt({ typeId }) {
   return (
     <Card flush>
       <Row
-        label="Record with GPS"
         icon={MapPin}
         title="Record with GPS"
-        hint="Heading out now? Get a live map and pace."
+        hint="A live map, distance and pace"
         onPress={() => navigation.navigate('GpsRecord', typeId && { typeId })}
       />
     </Card>

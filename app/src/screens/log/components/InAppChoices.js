@@ -39,7 +39,6 @@ export default function InAppChoices({ pillar }) {
           .map((type, index) => (
             <GridTile
               key={type.id}
-              label={type.name}
               icon={iconOf(type)}
               tone={pillar}
               filled={index === 0}
@@ -51,7 +50,6 @@ export default function InAppChoices({ pillar }) {
           ))}
         {pillar === 'spirit' && (
           <GridTile
-            label="Past entries"
             icon={BookOpen}
             tone="spirit"
             title="Past entries"

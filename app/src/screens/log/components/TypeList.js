@@ -13,7 +13,6 @@ export default function TypeList({ title, types, onChoose }) {
       {types.map((type) => (
         <View key={type.id} style={styles.line}>
           <Row
-            label={type.name}
             leading={<TypeIcon typeId={type.id} />}
             title={type.name}
             hint={type.pillar === 'body' ? `${type.xpPerMinute} XP a minute` : PILLARS[type.pillar].name}
