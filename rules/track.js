@@ -9,6 +9,7 @@ const TOP_SPEED_ON_WHEELS_KMH = 120;
 const WHEELED_TYPES = ['cycling', 'handcycling', 'wheelchair'];
 const SMALLEST_MOVE_M = 2;
 const JUMPS_TO_BELIEVE = 5;
+const OUTLINE_POINTS = 1000;
 const EARTH_RADIUS_M = 6_371_009;
 
 export const radians = (degrees) => (degrees * Math.PI) / 180;
@@ -30,7 +31,7 @@ const inOrder = (fixes) =>
   [...fixes].sort((a, b) => a.t - b.t).filter((fix, index, sorted) => fix.t !== sorted[index - 1]?.t);
 
 // Splits fixes, given in order of time, wherever a pause began between two of them.
-export function splitAtPauses(fixes, pauses) {
+function splitAtPauses(fixes, pauses) {
   const pauseStarts = pauses.map((pause) => pause.from).sort((a, b) => a - b);
   const stretches = [[]];
   let pausesPassed = 0;
@@ -89,5 +90,10 @@ export function measureTrack({ typeId, watch, fixes }) {
   return { lines, distanceM: Math.round(lines.reduce((sum, line) => sum + lengthOf(line), 0)) };
 }
 
-export const isTooShort = ({ durationSec, distanceM }) =>
-  durationSec < SHORTEST_RECORDING.durationSec || distanceM < SHORTEST_RECORDING.distanceM;
+// A saved route's stretches, with few enough points to be quick to send and to draw.
+export function outlineOf(points, pauses) {
+  const stride = Math.ceil(points.length / OUTLINE_POINTS);
+  return splitAtPauses(points, pauses).map((line) =>
+    line.filter((_, index) => index % stride === 0 || index === line.length - 1),
+  );
+}
