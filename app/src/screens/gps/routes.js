@@ -1,2 +1,2 @@
-// TO FILL (outdoors)
-export default [];
+// The GPS recording screen.
+export default [{ name: 'GpsRecord', path: 'record', load: () => import('./GpsRecordScreen') }];

@@ -1,9 +1,9 @@
 // The breathing patterns, and where in one a session stands.
-const breatheIn = (seconds) => ({ cue: 'Breathe in', seconds, from: 0, to: 1 });
-const breatheOut = (seconds) => ({ cue: 'Breathe out', seconds, from: 1, to: 0 });
-const hold = (seconds, fullness) => ({ cue: 'Hold', seconds, from: fullness, to: fullness });
+const breatheIn = (seconds) => ({ cue: 'Breathe in', seconds, fullness: 1 });
+const breatheOut = (seconds) => ({ cue: 'Breathe out', seconds, fullness: 0 });
+const hold = (seconds, fullness) => ({ cue: 'Hold', seconds, fullness });
 
-// A phase's `from` and `to` say how full the lungs are, from 0 to 1.
+// A phase's `fullness` says how full the lungs are at its end, from 0 to 1.
 export const PATTERNS = {
   relax: {
     name: '4-7-8',

@@ -1,0 +1,2 @@
+// react-native-maps has no web version, so a browser shows the line alone.
+export { default } from './RouteLine';
