@@ -1,9 +1,7 @@
 // The Android source, against a stand-in for the Health Connect library.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wellbeing/rules/days';
-import { nativeError, phone } from '../../../testing/fakes/healthConnect';
+import { nativeError, phone } from '../../../testing/fakes/react-native-health-connect';
 import source from './healthConnect';
-
-jest.mock('react-native-health-connect', () => require('../../../testing/fakes/healthConnect'));
 
 const daysAgo = (days) => Math.floor(Date.now() / HOUR_MS) * HOUR_MS - days * DAY_MS;
 const list = () => source.listWorkouts(new Date(daysAgo(90)));
@@ -17,7 +15,6 @@ const failReads = (code, message) =>
   });
 
 beforeEach(async () => {
-  phone.reset();
   await source.connect();
 });
 

@@ -1,15 +1,12 @@
 // The iOS source, against a stand-in for the HealthKit library.
 import { DAY_MS, HOUR_MS, localInstant } from '@wellbeing/rules/days';
-import { LOCKED_ERROR, phone } from '../../../testing/fakes/healthKit';
+import { LOCKED_ERROR, phone } from '../../../testing/fakes/@kingstinct/react-native-healthkit';
 import source from './healthKit';
-
-jest.mock('@kingstinct/react-native-healthkit', () => require('../../../testing/fakes/healthKit'));
 
 const start = Date.now() - DAY_MS;
 const list = () => source.listWorkouts(new Date(Date.now() - 90 * DAY_MS));
 
 beforeEach(async () => {
-  phone.reset();
   await source.connect();
 });
 

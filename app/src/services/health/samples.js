@@ -28,7 +28,7 @@ let justConnected = false;
 
 export default {
   id: 'samples',
-  name: 'Sample workouts',
+  name: 'sample workouts',
 
   async connect() {
     justConnected = true;

@@ -50,6 +50,8 @@ export const phone = {
 };
 phone.reset();
 
+export const resetFake = phone.reset;
+
 export const isHealthDataAvailable = () => phone.available;
 
 export const isProtectedDataAvailableAsync = async () => !phone.locked;

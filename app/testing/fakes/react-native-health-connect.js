@@ -56,6 +56,8 @@ export const phone = {
 };
 phone.reset();
 
+export const resetFake = phone.reset;
+
 function checkInitialized() {
   if (!phone.initialized)
     throw nativeError('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
