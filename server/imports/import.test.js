@@ -16,7 +16,10 @@ const THREE = [
 test('Acceptance 8: Health import skips duplicates', async () => {
   const person = await addSyncingPerson(server);
   const first = await person.post('/activities/import', { workouts: THREE });
-  assert.deepEqual(first.results, THREE.map(({ externalId }) => ({ externalId, outcome: 'imported' })));
+  assert.deepEqual(
+    first.results,
+    THREE.map(({ externalId }) => ({ externalId, outcome: 'imported' })),
+  );
   assert.deepEqual(first.earned, { xp: 210, points: 21 });
 
   assert.deepEqual(await person.sync(...THREE), ['duplicate', 'duplicate', 'duplicate']);
@@ -150,7 +153,9 @@ test('bad records are invalid, each with its reason, and never block the rest', 
 
 test('a batch over the limit is refused by name', async () => {
   const person = await addSyncingPerson(server);
-  const { status, body } = await person.try.post('/activities/import', { workouts: Array(501).fill(THREE[0]) });
+  const { status, body } = await person.try.post('/activities/import', {
+    workouts: Array(501).fill(THREE[0]),
+  });
   assert.equal(status, 400);
   assert.match(body.message, /500 at most/);
 });

@@ -8,7 +8,9 @@ import { NOTHING_EARNED } from '../ledger/outcome.js';
 
 const MEASURED = ['startedAt', 'endedAt', 'durationSec', 'distanceM', 'typeId'];
 
-const selectSwitch = prepared((db, { id }) => db.selectFrom('users').select('healthSync').where('id', '=', id));
+const selectSwitch = prepared((db, { id }) =>
+  db.selectFrom('users').select('healthSync').where('id', '=', id),
+);
 
 async function storedByExternalId({ db, me }, workouts) {
   const externalIds = workouts.flatMap(({ columns }) => (columns ? columns.externalId : []));

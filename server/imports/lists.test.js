@@ -14,7 +14,11 @@ const twinsOf = async (person) =>
 test("recent imports are the caller's own, newest first, and pages split a tie without loss", async () => {
   const person = await addSyncingPerson(server);
   await person.recordGps('05:00', '05:30');
-  await person.sync(workout('a', '06:00', '06:30'), workout('b', '07:00', '07:30'), workout('c', '07:01', '07:30'));
+  await person.sync(
+    workout('a', '06:00', '06:30'),
+    workout('b', '07:00', '07:30'),
+    workout('c', '07:01', '07:30'),
+  );
   await person.sync(workout('d', '09:00', '09:30'));
 
   const first = await person.get('/imports?limit=2');

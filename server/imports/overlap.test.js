@@ -76,7 +76,11 @@ test('a record that moves frees the one that it kept out', async () => {
 
 test('a verdict travels down a chain, to records that the new one never touches', async () => {
   const person = await addSyncingPerson(server);
-  await person.sync(workout('a', '06:00', '07:00'), workout('b', '06:32', '07:22'), workout('c', '07:05', '07:35'));
+  await person.sync(
+    workout('a', '06:00', '07:00'),
+    workout('b', '06:32', '07:22'),
+    workout('c', '07:05', '07:35'),
+  );
   assert.deepEqual(await person.minutes(), { a: 60, c: 30 });
   await person.recordGps('06:00', '06:31');
   assert.deepEqual(await person.minutes(), { gps: 31, b: 50 });
@@ -123,7 +127,11 @@ test('"Count this one" counts a copy of a deleted workout, for good, and nothing
 const clock = (minute) => new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 
 const anyRecords = fc
-  .array(fc.tuple(fc.nat(420), fc.integer({ min: 1, max: 150 }), fc.nat(4)), { minLength: 4, maxLength: 10, size: 'max' })
+  .array(fc.tuple(fc.nat(420), fc.integer({ min: 1, max: 150 }), fc.nat(4)), {
+    minLength: 4,
+    maxLength: 10,
+    size: 'max',
+  })
   .map((rows) =>
     rows.map(([start, length, kind], index) => ({
       id: `r${index}`,

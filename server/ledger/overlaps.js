@@ -36,7 +36,8 @@ async function storedAround({ db, me }, rows) {
   }
 }
 
-const differs = (row, verdict = {}) => Object.entries(verdict).some(([column, value]) => row[column] !== value);
+const differs = (row, verdict = {}) =>
+  Object.entries(verdict).some(([column, value]) => row[column] !== value);
 
 // Gives the changed rows and every neighbour whose verdict they change. Nothing has been written yet:
 // `previous` holds the changed rows as they are stored, because a record that moves frees its old neighbours.

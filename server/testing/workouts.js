@@ -35,7 +35,9 @@ export async function addSyncingPerson(server) {
     // The minutes that count, by externalId, or by source where there is none.
     async minutes() {
       const { items } = await person.get('/activities?limit=200');
-      return Object.fromEntries(items.map(({ externalId, source, minutes }) => [externalId ?? source, minutes]));
+      return Object.fromEntries(
+        items.map(({ externalId, source, minutes }) => [externalId ?? source, minutes]),
+      );
     },
     xp: async () => (await person.get('/me')).xp,
   };
