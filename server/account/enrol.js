@@ -86,3 +86,6 @@ export async function addOrganisation({ db, now }, { name, timezone, admin, demo
   if (!added) throw refusal('already_exists', `${admin.email} already has an account on this server.`);
   return { ...organisation, admin: added };
 }
+
+export const hasOrganisation = async (db) =>
+  Boolean(await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst());

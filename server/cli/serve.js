@@ -1,5 +1,6 @@
 // `wellbeing serve`
 import { join } from 'node:path';
+import { hasOrganisation } from '../account/enrol.js';
 import { openDatabase } from '../database/open.js';
 import { readSettings } from '../settings.js';
 import { listen } from './listen.js';
@@ -7,12 +8,8 @@ import { listen } from './listen.js';
 export async function run({ data: dataDir, host, port }) {
   const settings = { ...readSettings(process.env), dataDir };
   const database = await openDatabase(settings);
-  const hasOrganisation = await database.db
-    .selectFrom('organisations')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
+  const isSetUp = await hasOrganisation(database.db);
   console.log(`Trefoil is running at ${await listen({ database, settings, host, port })}`);
   if (!settings.smtpUrl) console.log(`SMTP_URL is not set, so mail is written to ${join(dataDir, 'outbox')}`);
-  if (!hasOrganisation) console.log('There is no organisation yet. Create one with "wellbeing init".');
+  if (!isSetUp) console.log('There is no organisation yet. Create one with "wellbeing init".');
 }

@@ -5,7 +5,8 @@ import { clustered } from '../dialect.js';
 export async function up(db) {
   const table = (name) => db.schema.createTable(name);
   const index = (name, on, columns) => db.schema.createIndex(name).on(on).columns(columns);
-  const ofSession = (column) => column.references('sessions.id').onDelete('cascade');
+  // A row may refer to a later one of its own table, as when a backup is restored.
+  const checkedAtCommit = (link) => link.deferrable().initiallyDeferred();
 
   const statements = [
     table('organisations')
@@ -31,7 +32,8 @@ export async function up(db) {
       .addColumn('nameKey', 'text', required)
       .addColumn('role', 'text', required)
       .addColumn('teamId', 'text', mayBelongTo('teams'))
-      .addColumn('managerId', 'text', mayBelongTo('users'))
+      .addColumn('managerId', 'text')
+      .addForeignKeyConstraint('users_manager', ['managerId'], 'users', ['id'], checkedAtCommit)
       .addColumn('active', 'integer', (column) => column.notNull().defaultTo(1))
       .addColumn('timezone', 'text')
       .addColumn('units', 'text', (column) => column.notNull().defaultTo('km'))
@@ -56,7 +58,10 @@ export async function up(db) {
     clustered(db, table('sessions'))
       .addColumn('id', 'text', key)
       .addColumn('userId', 'text', belongsTo('users'))
-      .addColumn('parentId', 'text', ofSession)
+      .addColumn('parentId', 'text')
+      .addForeignKeyConstraint('sessions_parent', ['parentId'], 'sessions', ['id'], (link) =>
+        checkedAtCommit(link).onDelete('cascade'),
+      )
       .addColumn('codeHash', 'text')
       .addColumn('wrongCodes', 'integer', zero)
       .addColumn('createdAt', 'bigint', required)
@@ -66,7 +71,7 @@ export async function up(db) {
 
     table('tickets')
       .addColumn('id', 'text', key)
-      .addColumn('sessionId', 'text', (column) => ofSession(column).notNull())
+      .addColumn('sessionId', 'text', (column) => belongsTo('sessions')(column).onDelete('cascade'))
       .addColumn('purpose', 'text', required)
       .addColumn('expiresAt', 'bigint', required),
     index('tickets_by_session', 'tickets', ['sessionId']),
