@@ -3,6 +3,7 @@ import { found, refusal, refuseProblems } from '../errors.js';
 import { findActivity, isCounted, newActivityRow, ofType, startingAt } from '../ledger/activityRows.js';
 import { changeActivities } from '../ledger/changeActivities.js';
 import { NOTHING_EARNED } from '../ledger/outcome.js';
+import { eraseTrack } from '../tracks/trackRows.js';
 import { checkBodyType, checkGps, checkSession, checkTyped } from './checks.js';
 import { presentActivity } from './shapes.js';
 
@@ -88,6 +89,7 @@ export async function editActivity(context) {
 // Deleting twice changes nothing more, so two phones may both do it.
 export async function removeActivityRow(context, row) {
   if (row.deletedAt !== null) return unchanged(row);
+  if (row.hasRoute) await eraseTrack(context, row.id);
   return saveActivityRow(context, { ...row, deletedAt: context.now, hasRoute: 0 }, { byChoice: true });
 }
 
