@@ -19,6 +19,8 @@ export default function ProblemCard({ item, waiting }) {
   const { key, label, savedAt, error, meta } = item;
   const waitingLabels = waiting.map((other) => other.label).join(', ');
   const reasons = new Set([error.message, ...Object.values(error.fields ?? {})]);
+  // Otherwise the server may have it after all, and would take a corrected copy for a repeat.
+  const isUnsaved = error.refused || error.code === 'too_large';
 
   async function discard() {
     const what = waitingLabels ? `${label}, ${waitingLabels}` : label;
@@ -41,7 +43,7 @@ export default function ProblemCard({ item, waiting }) {
       <Notice tone="danger" message={[...reasons].join('\n')} />
       {waitingLabels ? <Text variant="caption">Waiting for this: {waitingLabels}</Text> : null}
       <View style={styles.actions}>
-        {meta.edit && (
+        {meta.edit && isUnsaved && (
           <Button
             small
             variant="secondary"
