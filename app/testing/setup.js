@@ -24,6 +24,8 @@ for (const file of readdirSync(FAKES, { recursive: true })) {
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
+  // A real server answers when it likes, so updates outside act() are expected. Wait for them with findBy.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   installNetwork();
   installAppState();
 });

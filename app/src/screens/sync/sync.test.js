@@ -8,7 +8,10 @@ import { saveActivity } from '../../services/activities';
 let server;
 let person;
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
 const logWalk = () => act(() => saveActivity(person.activity()));
 
 async function refuseWalk() {
