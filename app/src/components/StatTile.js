@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.lg,
     borderRadius: radius.card,
   },
-  white: { ...shadows.card, backgroundColor: colors.card },
+  white: { ...shadows.card, justifyContent: 'flex-start', backgroundColor: colors.card },
   unit: { letterSpacing: 0 },
 });

@@ -2,14 +2,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMe } from '../hooks/useMe';
 import MeScreen from '../screens/account/MeScreen';
-import ChallengesScreen from '../screens/challenges/ChallengesScreen';
-import HistoryScreen from '../screens/history/HistoryScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import Background from './Background';
+import OnDemandScreen from './OnDemandScreen';
 import { withinBoundary } from './ScreenBoundary';
 import TabBar from './TabBar';
+import { loadChallenges, loadHistory } from './tabs';
 
 const Tab = createBottomTabNavigator();
+
+const HistoryScreen = (props) => <OnDemandScreen load={loadHistory} variant="tab" {...props} />;
+const ChallengesScreen = (props) => <OnDemandScreen load={loadChallenges} variant="tab" {...props} />;
 
 export default function TabNavigator() {
   const me = useMe();
