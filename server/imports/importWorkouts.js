@@ -20,6 +20,8 @@ async function storedByExternalId({ db, me }, workouts) {
     .selectAll()
     .where('userId', '=', me.id)
     .where('externalId', 'in', externalIds)
+    // Without an order, SQLite passes over the index and reads the person's whole history.
+    .orderBy('externalId')
     .execute();
   return new Map(rows.map((row) => [row.externalId, row]));
 }

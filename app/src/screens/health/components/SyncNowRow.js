@@ -39,9 +39,7 @@ export default function SyncNowRow() {
       <Row
         icon={RefreshCw}
         title="Sync now"
-        label="Sync now"
         hint={status}
-        accessibilityHint={status}
         aria-busy={isWorking}
         trailing={isWorking && <ActivityIndicator aria-hidden color={colors.brand} />}
         onPress={() => {

@@ -1,4 +1,4 @@
-// The native settings for both health stores, as Expo would write them. No platform is involved, so it runs once.
+// The native settings for both health stores, as Expo would write them.
 const { execFileSync } = require('node:child_process');
 const path = require('node:path');
 const healthPrivacyLink = require('./healthPrivacyLink');
