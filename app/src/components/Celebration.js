@@ -5,6 +5,7 @@ import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
 import useAnimatedNumber from '../hooks/useAnimatedNumber';
 import { gradients, layout, radius, space, tones } from '../theme';
 import Button from './Button';
+import ConfirmHost from './ConfirmHost';
 import DialogFrame from './DialogFrame';
 import Gradient from './Gradient';
 import Heading from './Heading';
@@ -25,8 +26,14 @@ export default function Celebration({
     if (Platform.OS !== 'web') Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   }, []);
 
+  const overlay = (
+    <>
+      <Shower kind="confetti" />
+      <ConfirmHost />
+    </>
+  );
   return (
-    <DialogFrame label={title} onClose={onClose} overlay={<Shower kind="confetti" />}>
+    <DialogFrame label={title} onClose={onClose} overlay={overlay}>
       <ScrollView contentContainerStyle={styles.content}>
         <Animated.View aria-hidden style={[styles.ring, { transform: [{ scale }] }]}>
           <Gradient colors={gradients.gold} direction="diagonal" style={styles.disc}>

@@ -32,7 +32,7 @@ test('over an open dialog, the question is drawn once and from inside it, as iOS
     </>,
   );
 
-  const dialog = screen.getByLabelText('Edit');
+  const dialog = screen.getByLabelText('Edit', { includeHiddenElements: true });
   expect(within(dialog).getByText('Discard?')).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
   expect(await answer).toBe(true);
