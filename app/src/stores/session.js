@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { HOME } from '../services/cache';
 import { wipeSavedCache } from '../services/cache/persistence';
 import { api, ApiError, setCaller } from '../services/http';
+import { oneAtATime } from '../services/oneAtATime';
 import { watchOtherTabs } from '../services/otherTabs';
 import { openPersonalData } from '../services/personalData';
 import { forgetSignIn, readToken, readUserId, saveSignIn, USER_KEY } from '../services/savedSignIn';
@@ -16,14 +17,9 @@ const signOutListeners = new Set();
 let attempt = null;
 let closePersonalData = null;
 let stopWatchingTabs = null;
-let lastChange = Promise.resolve();
 
 // One change of person at a time, so that two people's data is never open at once.
-function inTurn(change) {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
+const inTurn = oneAtATime();
 
 function callerFor(userId, knownToken) {
   let token = knownToken;

@@ -44,7 +44,7 @@ export async function restoreCache(userId) {
 
 // Saves each reply from now on, dropping the oldest to stay in bounds. Gives a function that stops it.
 export function persistCache(userId, sizes) {
-  const keyOf = (queryKey) => `${ROOT}${userId}/${queryKey.join('#')}`;
+  const keyOf = (queryKey) => `${ROOT}${userId}${queryKey.join('#')}`;
   const totalSize = () => [...sizes.values()].reduce((total, size) => total + size, 0);
 
   function drop(key) {
