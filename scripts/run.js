@@ -18,8 +18,8 @@ export async function run(command, args, { cwd = ROOT, env, stdio = 'inherit' } 
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio });
   const [status, signal] = await once(child, 'exit');
   if (status !== 0) {
-    const name = path.basename(command === process.execPath ? args[0] : command);
-    throw new StepFailed(`${name} ended with ${signal ?? `status ${status}`}.`);
+    const name = [path.basename(command), args[0].replace(ROOT, '')].join(' ');
+    throw new StepFailed(`"${name}" ended with ${signal ?? `status ${status}`}.`);
   }
 }
 

@@ -19,10 +19,15 @@ function folderWith(t, files) {
   return root;
 }
 
-const PROJECT = { 'app/App.js': 'app', 'rules/xp.js': 'xp', 'package-lock.json': '{}' };
+const PROJECT = {
+  'app/App.js': 'app',
+  'rules/xp.js': 'xp',
+  'package-lock.json': '{}',
+  'scripts/webBuild.js': '',
+};
 const fingerprintWith = (t, changes) => sourcesFingerprint(folderWith(t, { ...PROJECT, ...changes }));
 
-test('the web app is rebuilt when the app, an asset, the rules or the lock file change', (t) => {
+test('the web app is rebuilt when the app, an asset, the rules or the way it is built change', (t) => {
   const before = fingerprintWith(t, {});
   for (const file of [...Object.keys(PROJECT), 'app/assets/icon.png', 'app/src/health/ios/types.js']) {
     assert.notEqual(fingerprintWith(t, { [file]: 'changed' }), before, file);

@@ -21,7 +21,8 @@ export function sourcesFingerprint(root) {
   const sources = ['app', 'rules'].flatMap((folder) =>
     listFiles(path.join(root, folder), (name) => NOT_A_SOURCE.test(name)),
   );
-  return fingerprint(root, [...sources, path.join(root, 'package-lock.json')]);
+  const recipe = ['package-lock.json', 'scripts/webBuild.js'].map((file) => path.join(root, file));
+  return fingerprint(root, [...sources, ...recipe]);
 }
 
 export async function precompress(folder) {
@@ -35,6 +36,14 @@ export async function precompress(folder) {
   );
 }
 
+// Expo loads what on-demand screens share before Home. The app fetches it later instead, from this address.
+async function deferSharedChunk(folder) {
+  const page = path.join(folder, 'index.html');
+  const script = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace(script, '<meta name="shared-chunk" content="$1">'));
+}
+
 export async function ensureWebBuild() {
   const sources = sourcesFingerprint(ROOT);
   if (readIfPresent(path.join(WEB_ROOT, STAMP)) === sources) return;
@@ -43,6 +52,7 @@ export async function ensureWebBuild() {
   // Built aside and then moved, so a failed or interrupted build leaves the last good one in place.
   try {
     await exportApp(['--platform', 'web', '--output-dir', STAGING]);
+    await deferSharedChunk(STAGING);
     await precompress(STAGING);
     await writeFile(path.join(STAGING, STAMP), sources);
     await rm(WEB_ROOT, { recursive: true, force: true });
