@@ -73,11 +73,11 @@ async function checkNewEmail({ db }, person, email) {
     refuseTakenEmail();
 }
 
-const columnsFor = ({ active, ...changes }) => ({
+const columnsFor = ({ active, ...changes }, now) => ({
   ...changes,
   ...(changes.displayName && { nameKey: nameKeyOf(changes.displayName) }),
   ...(changes.email && { invitedAt: null }),
-  ...(active !== undefined && { active: Number(active) }),
+  ...(active !== undefined && { active: Number(active), deactivatedAt: active ? null : now }),
 });
 
 export async function editPerson(context) {
@@ -94,7 +94,7 @@ export async function editPerson(context) {
 
   await checkPlace(context, changes, person.id);
   if (changes.email) await checkNewEmail(context, person, changes.email);
-  await db.updateTable('users').set(columnsFor(changes)).where('id', '=', person.id).execute();
+  await db.updateTable('users').set(columnsFor(changes, now)).where('id', '=', person.id).execute();
   if (person.role === 'admin') await requireAnAdmin(context);
 
   if ('teamId' in changes)
