@@ -5,10 +5,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import ConfirmHost from './src/components/ConfirmHost';
 import ToastHost from './src/components/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
+import { declineQuestions } from './src/stores/dialog';
 import { restoreSession, useSession } from './src/stores/session';
+import { dismissToast } from './src/stores/toast';
 import { loadFont } from './src/theme/font';
 
 SplashScreen.preventAutoHideAsync();
+
+// A question or a toast may hold private details, so it goes with the person whom it was for.
+useSession.subscribe((session, previous) => {
+  if (session.userId === previous.userId) return;
+  declineQuestions();
+  dismissToast();
+});
 
 export default function App() {
   const isOpening = useSession((session) => session.status === 'loading');

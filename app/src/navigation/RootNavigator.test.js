@@ -6,8 +6,10 @@ import { Linking, Platform } from 'react-native';
 import { network } from '../../testing/network';
 import { startServer } from '../../testing/phone';
 import { renderApp } from '../../testing/renderApp';
+import { refresh } from '../services/cache';
 import { enqueue } from '../services/queue';
 import { saveSignIn } from '../services/savedSignIn';
+import { confirm } from '../stores/dialog';
 
 const tab = (name) => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -80,4 +82,21 @@ test('XP logged offline shows as pending, and signing out warns of it', async ()
   expect(await screen.findByText("1 item hasn't synced")).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
+});
+
+test('a question that is open when the sign-in ends is declined, and leaves the screen', async () => {
+  const server = await startServer();
+  const person = await server.addPerson();
+  await renderApp(person);
+  const answered = jest.fn();
+  act(() => {
+    confirm({ title: 'Remove your swim?' }).then(answered);
+  });
+  expect(screen.getByText('Remove your swim?')).toBeOnTheScreen();
+
+  await person.post('/auth/sign-out');
+  await act(() => refresh(['/home']));
+  expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove your swim?')).toBeNull();
+  expect(answered).toHaveBeenCalledWith(false);
 });

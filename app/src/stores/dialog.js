@@ -15,6 +15,10 @@ export function answerQuestion(confirmed) {
   asked?.resolve(confirmed);
 }
 
+export function declineQuestions() {
+  useDialogs.getState().questions.forEach(() => answerQuestion(false));
+}
+
 // iOS shows a dialog over another only from inside it, so the newest host does the asking.
 export function addHost(id) {
   useDialogs.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
