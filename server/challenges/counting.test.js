@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, instantAt, MINUTE_MS } from '#rules/days';
 import { serverFor } from '../testing/testServer.js';
-import { addChallenge, addWalker, writeJournal } from './fixtures.js';
+import { addChallenge, addWalker, writeJournal } from '../testing/challenges.js';
 
 async function joined(t, fields, options) {
   const server = await serverFor(t, options);
