@@ -27,7 +27,7 @@ export const phone = {
   },
 
   // Saving under an id again replaces the workout.
-  save({ id, type = 'RUNNING', start, minutes, pauseMinutes = 0, metres, app = 'com.strava', ...more }) {
+  save({ id, type = 'running', start, minutes, pauseMinutes = 0, metres, app = 'com.strava', ...more }) {
     const metadata = { id, dataOrigin: app };
     const times = { startTime: iso(start), endTime: iso(start + minutes * MINUTE_MS) };
     const pause = {
@@ -42,7 +42,7 @@ export const phone = {
       ...times,
       startZoneOffset: null,
       endZoneOffset: null,
-      exerciseType: constants.ExerciseType[type] ?? type,
+      exerciseType: constants.ExerciseType[type.toUpperCase()],
       title: 'A private title',
       notes: 'A private note',
       segments: pauseMinutes ? [pause] : [],

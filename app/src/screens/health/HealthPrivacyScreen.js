@@ -16,8 +16,8 @@ export default function HealthPrivacyScreen() {
     <Screen title="Your health data">
       <Text variant="reading">
         With your permission, Trefoil reads the workouts that other apps record, so that they earn XP and
-        count toward your challenges. They are stored on the Trefoil server that your employer runs, and are
-        never sold, used for advertising or sent anywhere else.
+        count toward your challenges. It stores them on your employer&apos;s Trefoil server, sends them
+        nowhere else, and never uses them for advertising.
       </Text>
       {Object.entries(SECTIONS).map(([title, facts]) => (
         <Fragment key={title}>

@@ -61,7 +61,7 @@ test('a workout has its type, times in its own offset, active time and app, and 
   const inKathmandu = (epochMs) => `${new Date(epochMs + 20_700_000).toISOString().slice(0, 19)}+05:45`;
   phone.save({
     id: 'a',
-    type: 'WALKING',
+    type: 'walking',
     start,
     minutes: 60,
     pauseMinutes: 20,

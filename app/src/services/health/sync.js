@@ -76,6 +76,7 @@ async function finishIfDelivered(sync) {
   }
   if (getState().reading || healthItems().length > 0) return;
 
+  if (getState().problem === 'unsent') setState({ problem: null });
   const { tally, readAt, wasAskedFor } = sync;
   Object.assign(sync, { tally: EMPTY_TALLY, readAt: null, wasAskedFor: false });
   const isComplete = readAt && getState().on;
@@ -134,6 +135,7 @@ export function syncNow() {
   return run(current);
 }
 
+// Resolves once the system's prompt has been answered; the first sync carries on.
 export async function turnOn() {
   const sync = current;
   try {
@@ -144,7 +146,8 @@ export async function turnOn() {
     await forgetDelivered();
     await queueAccountSwitch(true);
     await saveSwitch({ on: true });
-    await run(sync);
+    sync.wasAskedFor = true;
+    run(sync);
   } catch (error) {
     if (isCurrent(sync)) setState({ problem: reasonOf(error) });
   }

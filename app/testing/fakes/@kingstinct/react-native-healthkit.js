@@ -38,7 +38,7 @@ export const phone = {
   }) {
     phone.samples.set(id, {
       uuid: id,
-      workoutActivityType: types.WorkoutActivityType[type] ?? type,
+      workoutActivityType: types.WorkoutActivityType[type],
       startDate: new Date(start),
       endDate: new Date(start + minutes * MINUTE_MS),
       duration: { unit: 's', quantity: (minutes - pauseMinutes) * 60 + 0.004 },

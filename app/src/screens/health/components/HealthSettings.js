@@ -29,16 +29,15 @@ export default function HealthSettings() {
   const me = useMe();
   const ready = useHealthSync((sync) => Boolean(sync.source));
   const on = useHealthSync((sync) => sync.on);
+  const lastSyncAt = useHealthSync((sync) => sync.lastSyncAt);
   const [introducing, setIntroducing] = useState(false);
   if (!me) return null;
   const source = healthSourceFor(me);
 
   const stop = () => turnOff().catch((error) => toast(error.message, { tone: 'danger' }));
 
-  function start() {
-    setIntroducing(false);
-    turnOn();
-  }
+  // The dialog stays up meanwhile, because iOS can't present its prompt from one that is closing.
+  const start = () => turnOn().then(() => setIntroducing(false));
 
   return (
     <>
@@ -57,7 +56,7 @@ export default function HealthSettings() {
           <Row icon={HeartPulse} tone="body" title="Sync needs the phone app" hint={phoneOnlyHint(me)} />
         )}
         {on && <SyncNowRow />}
-        {(on || Boolean(me.lastHealthSync)) && (
+        {Boolean(on || lastSyncAt || me.lastHealthSync) && (
           <Row
             icon={List}
             title="Recent workouts"

@@ -1,10 +1,11 @@
 // Two pages shown before the system's own prompt: what is read, then who sees it.
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import DialogFrame from '../../../components/DialogFrame';
 import Gradient from '../../../components/Gradient';
 import { ArrowRight, HeartPulse, ShieldCheck } from '../../../components/icons';
+import Scroller from '../../../components/Scroller';
 import Text from '../../../components/Text';
 import { colors, gradients, layout, radius, space } from '../../../theme';
 import { WHAT_IS_READ, WHO_SEES_IT } from '../privacyFacts';
@@ -17,10 +18,17 @@ const PAGES = [
 
 export default function SyncIntro({ onAgree, onClose }) {
   const [page, setPage] = useState(PAGES[0]);
+  const [agreed, setAgreed] = useState(false);
   const next = PAGES[PAGES.indexOf(page) + 1];
+
+  function agree() {
+    setAgreed(true);
+    onAgree();
+  }
+
   return (
     <DialogFrame label="Before you turn on sync" onClose={onClose}>
-      <ScrollView key={page.title} contentContainerStyle={styles.body}>
+      <Scroller key={page.title} contentContainerStyle={styles.body}>
         <Gradient aria-hidden colors={gradients.bright} direction="diagonal" style={styles.disc}>
           <page.icon size={36} color={colors.white} />
         </Gradient>
@@ -30,7 +38,7 @@ export default function SyncIntro({ onAgree, onClose }) {
         {page.facts.map((fact) => (
           <Fact key={fact.title} {...fact} />
         ))}
-      </ScrollView>
+      </Scroller>
       <View style={styles.footer}>
         <View aria-hidden style={styles.dots}>
           {PAGES.map((each) => (
@@ -40,7 +48,7 @@ export default function SyncIntro({ onAgree, onClose }) {
         {next ? (
           <Button title="Next" trailingIcon={ArrowRight} onPress={() => setPage(next)} />
         ) : (
-          <Button title="Turn on sync" onPress={onAgree} />
+          <Button title="Turn on sync" busy={agreed} onPress={agree} />
         )}
         <Button title="Not now" variant="plain" tone="neutral" onPress={onClose} />
       </View>
