@@ -24,6 +24,15 @@ test('every screen has an address that survives a reload and the back button', a
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
+test('a closed tab is out of reach of the keyboard', async ({ page, server }) => {
+  await signIn(page, await server.addPerson());
+  const homeTile = page.locator('button', { hasText: "See what's next" });
+  await homeTile.focus();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await homeTile.focus();
+  await expect(homeTile).not.toBeFocused();
+});
+
 test('an address that names no screen opens Home', async ({ page, server }) => {
   await signIn(page, await server.addPerson(), 'no/such/screen');
   await expect(heading(page, 'Level 1')).toBeVisible();

@@ -5,9 +5,9 @@ import MeScreen from '../screens/account/MeScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import Background from './Background';
 import OnDemandScreen from './OnDemandScreen';
-import { withinBoundary } from './ScreenBoundary';
 import TabBar from './TabBar';
 import { loadChallenges, loadHistory } from './tabs';
+import TabScene from './TabScene';
 
 const Tab = createBottomTabNavigator();
 
@@ -20,7 +20,7 @@ export default function TabNavigator() {
     <>
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenLayout={withinBoundary}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
