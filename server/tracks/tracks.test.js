@@ -135,3 +135,25 @@ test('erasing a route keeps the activity and its XP', async (t) => {
   assert.deepEqual({ hasRoute, xp, distanceM }, { hasRoute: false, xp: 120, distanceM: 5000 });
   assert.deepEqual(await stored('tracks'), []);
 });
+
+test('deleting an activity takes its route with it, for good', async (t) => {
+  const { runner, id, save, stored } = await withRun(t);
+  await save();
+  await runner.delete(`/activities/${id}`);
+
+  await assert.rejects(save(), /404/);
+  assert.deepEqual(await stored('tracks'), []);
+});
+
+test('when spent points block the deletion, the route stays until it is erased', async (t) => {
+  const { server, runner, id, save, stored } = await withRun(t);
+  await save();
+  await server.database.write((db) =>
+    db.updateTable('standings').set({ pointsSpent: 12 }).where('userId', '=', runner.id).execute(),
+  );
+
+  await assert.rejects(runner.delete(`/activities/${id}`), /negative_balance/);
+  assert.equal((await stored('tracks')).length, 1);
+  await runner.delete(`/routes/${id}`);
+  assert.deepEqual(await stored('tracks'), []);
+});

@@ -34,9 +34,9 @@ export function listenForFixes(onFixes) {
 
 export async function startUpdates() {
   await stopUpdates();
-  watchId = navigator.geolocation.watchPosition((position) => deliver([toFix(position)]), null, {
-    enableHighAccuracy: true,
-  });
+  // A browser hands over each position at once, so the page's clock, which also times the pauses, dates it.
+  const onPosition = ({ coords }) => deliver([toFix({ coords, timestamp: Date.now() })]);
+  watchId = navigator.geolocation.watchPosition(onPosition, null, { enableHighAccuracy: true });
 }
 
 export async function stopUpdates() {

@@ -1,5 +1,7 @@
 // A recording under way: the map, the numbers and the controls.
 import { activityType } from '@wellbeing/rules/catalogue';
+import { DAY_MS } from '@wellbeing/rules/days';
+import { LIMITS } from '@wellbeing/rules/limits';
 import { activeMs, isPaused } from '@wellbeing/rules/stopwatch';
 import { isAccurate, measureTrack } from '@wellbeing/rules/track';
 import { useMemo } from 'react';
@@ -17,11 +19,15 @@ import MapPanel from './MapPanel';
 import RecordingControls from './RecordingControls';
 import RecordingNumbers from './RecordingNumbers';
 
+// Any later, and the recording could span more days than the server accepts.
+const RESUMABLE_DAYS = LIMITS.recordingSpanDays - 1;
+
 export default function LiveRecording({ recording, fixes, location, saving }) {
   const { typeId, watch } = recording;
   const paused = isPaused(watch);
   const now = useNow(!paused);
   const durationSec = Math.floor(activeMs(watch, now) / 1000);
+  const isExpiring = now - watch.startedAt > RESUMABLE_DAYS * DAY_MS;
 
   // The clock ticks more often than fixes come, and a long route is slow to measure and to draw.
   const { distanceM, map } = useMemo(() => {
@@ -37,6 +43,7 @@ export default function LiveRecording({ recording, fixes, location, saving }) {
       footer={
         <RecordingControls
           paused={paused}
+          isExpiring={isExpiring}
           durationSec={durationSec}
           distanceM={distanceM}
           location={location}
@@ -45,7 +52,10 @@ export default function LiveRecording({ recording, fixes, location, saving }) {
       }
     >
       {!worksInBackground && !paused && <KeepAwake />}
-      {recording.wasInterrupted && (
+      {paused && isExpiring && (
+        <Notice title="Too old to resume" message="Finish to save what was recorded." />
+      )}
+      {recording.wasInterrupted && !isExpiring && (
         <Notice
           title="Recording was interrupted"
           message="Everything up to then is kept. Resume it, or finish to save it."

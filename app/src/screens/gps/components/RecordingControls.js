@@ -23,7 +23,7 @@ const DISCARD_QUESTION = {
 const reportingFailure = (action) => () =>
   action().catch(() => toast("That didn't work. Your recording is kept, so try again.", { tone: 'danger' }));
 
-export default function RecordingControls({ paused, durationSec, distanceM, location, saving }) {
+export default function RecordingControls({ paused, isExpiring, durationSec, distanceM, location, saving }) {
   const [isAskingAboutDistance, setIsAskingAboutDistance] = useState(false);
 
   async function resume() {
@@ -56,8 +56,22 @@ export default function RecordingControls({ paused, durationSec, distanceM, loca
   return (
     <>
       {saving.error && <Notice tone="danger" message={saving.error.message} />}
+      {paused && !saving.isSaving && (
+        <Button
+          small
+          title="Discard recording"
+          variant="destructive"
+          icon={Trash2}
+          onPress={reportingFailure(discardAfterAsking)}
+        />
+      )}
       <View style={layout.row}>
-        <Button {...toggle} tone="body" disabled={saving.isSaving} style={layout.grow} />
+        <Button
+          {...toggle}
+          tone="body"
+          disabled={saving.isSaving || (paused && isExpiring)}
+          style={layout.grow}
+        />
         <Button
           title="Finish"
           variant="secondary"
@@ -68,15 +82,6 @@ export default function RecordingControls({ paused, durationSec, distanceM, loca
           onPress={reportingFailure(finish)}
         />
       </View>
-      {paused && !saving.isSaving && (
-        <Button
-          small
-          title="Discard recording"
-          variant="destructive"
-          icon={Trash2}
-          onPress={reportingFailure(discardAfterAsking)}
-        />
-      )}
       <Dialog
         visible={isAskingAboutDistance}
         title={DISCARD_QUESTION.title}

@@ -6,14 +6,14 @@ import Grid from '../../../components/Grid';
 import StatTile from '../../../components/StatTile';
 import Text from '../../../components/Text';
 import { formatClock, formatDistance, formatPace, formatSpeed } from '../../../data/format';
-import { useMe } from '../../../hooks/useMe';
+import { useUnits } from '../../../hooks/useUnits';
 import { layout, space } from '../../../theme';
 
 // Over the first few steps, a pace is mostly the time that it took to find the signal.
 const SHORTEST_FOR_PACE_M = 20;
 
 export default function RecordingNumbers({ typeId, durationSec, distanceM }) {
-  const units = useMe()?.units ?? 'km';
+  const units = useUnits();
   const showsSpeed = activityType(typeId).pace === 'speed';
   const formatRate = showsSpeed ? formatSpeed : formatPace;
   const figures = {
