@@ -3,6 +3,7 @@ import { settingsProblems, tidyName } from '#rules/people';
 import { refuseProblems } from '../errors.js';
 import { STATUS } from '../people/directory.js';
 import { countOf } from '../people/lists.js';
+import { dayIn } from '../time.js';
 
 export const findOrganisation = ({ db, me }) =>
   db.selectFrom('organisations').selectAll().where('id', '=', me.orgId).executeTakeFirst();
@@ -25,6 +26,7 @@ async function countsOf({ db, me }) {
 
 export const describeOrganisation = async (context) => ({
   ...(await findOrganisation(context)),
+  today: dayIn(context.me.orgTimezone, context.now),
   counts: await countsOf(context),
 });
 

@@ -7,6 +7,7 @@ const organisation = z.object({
   id: z.string(),
   name: z.string(),
   timezone: z.string(),
+  today: z.string(),
   pointsPerXp: z.number(),
   counts: z.object({ people: z.number(), uninvited: z.number(), signedIn: z.number(), teams: z.number() }),
 });
