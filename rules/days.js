@@ -14,6 +14,10 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 
 export const monthOf = (day) => day.slice(0, 7);
 
+export const firstDayOf = (month) => `${month}-01`;
+
+export const monthAfter = (month) => monthOf(addDays(firstDayOf(month), 31));
+
 // An instant's day is the date written in it: the date where it happened.
 export const dayOf = (instant) => instant.slice(0, 10);
 

@@ -9,6 +9,7 @@ import { refusal } from './errors.js';
 import api from './http/api.js';
 import { handleError, loggable } from './http/errorHandler.js';
 import liveSocket from './live/socket.js';
+import { dropAbandoned } from './photos/store.js';
 import { routes } from './subjects.js';
 import site from './web/site.js';
 
@@ -50,7 +51,11 @@ export async function buildServer({ database, clock, mailer, settings, logStream
     logError: (error) => app.log.error(loggable(error), 'background_error'),
     onClose: (stop) => closers.push(stop),
   };
-  const sweep = setInterval(() => forgetExpired(server).catch(server.logError), HOUR_MS).unref();
+  const tidy = () =>
+    forgetExpired(server)
+      .then(() => dropAbandoned(server))
+      .catch(server.logError);
+  const sweep = setInterval(tidy, HOUR_MS).unref();
   const closers = [() => clearInterval(sweep), server.bus.close];
   app.addHook('onClose', async () => {
     for (const stop of closers.reverse()) await stop();

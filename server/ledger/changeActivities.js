@@ -5,16 +5,21 @@ import { badgesUnlocked } from '../badges/unlocked.js';
 import { settleChallenges } from '../challenges/settle.js';
 import { refusal } from '../errors.js';
 import { countedOnDays, insertActivityRows, isCounted, replaceActivityRows } from './activityRows.js';
-import { resolveOverlaps } from './overlaps.js';
+import { isRecorded, resolveOverlaps } from './overlaps.js';
 import { addToPeriods } from './periods.js';
 import { balanceOf, saveStanding, standingAfter } from './standings.js';
-
-const isRecorded = ({ source }) => source === 'gps' || source === 'health';
 
 async function storedVersions({ db, me }, rows) {
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
-  return db.selectFrom('activities').selectAll().where('userId', '=', me.id).where('id', 'in', ids).execute();
+  // The order steers SQLite to the id index, away from the person's whole history.
+  return db
+    .selectFrom('activities')
+    .selectAll()
+    .where('userId', '=', me.id)
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
 }
 
 // Each touched day's counted rows, as they were and as they will be.
