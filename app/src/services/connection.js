@@ -20,9 +20,8 @@ export function reportUnreachable() {
 }
 
 export async function checkServer() {
-  try {
-    await api.get('/healthz', { token: null, timeoutMs: CHECK_TIMEOUT_MS });
-  } catch {
+  const health = await api.get('/healthz', { token: null, timeoutMs: CHECK_TIMEOUT_MS }).catch(() => null);
+  if (!health?.ready) {
     reportUnreachable();
     return false;
   }

@@ -4,6 +4,7 @@ import { network } from '../../../testing/network';
 import { quitApp, startServer, synced } from '../../../testing/phone';
 import { renderApp } from '../../../testing/renderApp';
 import { saveActivity } from '../../services/activities';
+import { refresh } from '../../services/cache';
 
 let server;
 let person;
@@ -52,6 +53,24 @@ test('with the server down, the app opens from its copy and offers a retry', asy
   await press('Try again');
   await screen.findByText('Level 2');
   expect(screen.queryByText("Can't reach the server")).toBeNull();
+});
+
+test('a change that is held up shows as pending, and can be sent at once', async () => {
+  server.faults.push({ method: 'POST', path: '/activities', status: 429 });
+  await logWalk();
+  await screen.findByText('1 change pending');
+  server.faults.length = 0;
+  await press('Sync now');
+  await screen.findByText('Level 2');
+  expect(screen.queryByText(/pending/)).toBeNull();
+});
+
+test('an activity of a type that this release lacks does not break Home', async () => {
+  await person.log();
+  network.intercept = async (_request, send) =>
+    new Response((await (await send()).text()).replaceAll('"walking"', '"moonwalking"'));
+  await refresh(['/home']);
+  await screen.findByText('Level 2');
 });
 
 test('a refused change can be retried', async () => {

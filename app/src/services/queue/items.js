@@ -17,7 +17,7 @@ export const isOpenFor = ({ userId }) => useQueue.getState().userId === userId;
 
 export const findItem = (key) => useQueue.getState().items.find((item) => item.key === key);
 
-function remember(item) {
+export function remember(item) {
   if (!isOpenFor(item)) return;
   // In the same breath as the item stops being pending, so that its XP is never shown twice or not at all.
   if (item.reply?.me && findItem(item.key)?.state !== 'applied') updateMe(item.reply.me);

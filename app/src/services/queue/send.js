@@ -4,7 +4,7 @@ import { toast } from '../../stores/toast';
 import { checkServer } from '../connection';
 import { ApiError, isExpiry, request } from '../http';
 import { readFileBytes } from './files';
-import { eraseItems, findItem, isOpenFor, saveItem, useQueue } from './items';
+import { eraseItems, findItem, isOpenFor, remember, saveItem, useQueue } from './items';
 import { itemsOfRecord, rewrites } from './order';
 
 const FAILURES_BEFORE_SETTING_ASIDE = 5;
@@ -68,6 +68,8 @@ export async function sendItem(queued) {
     if (!queued.firstSentAt) await saveItem(item);
     return recordFailure(item, error);
   }
-  await saveItem({ ...item, state: 'applied', reply });
+  const applied = { ...item, state: 'applied', reply };
+  // A full device must not stall the queue that would free it. After a restart, a resend gets the same reply.
+  await saveItem(applied).catch(() => remember(applied));
   return true;
 }

@@ -1,6 +1,6 @@
 // A thousand writes through the real queue to the real server, over a seeded run of everything that can go wrong.
 import { addDays, localDay } from '@wellbeing/rules/days';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { connectionLost, network } from '../../../testing/network';
 import { launchApp } from '../../../testing/launchApp';
 import { startServer } from '../../../testing/phone';

@@ -86,15 +86,20 @@ test("a save that the device can't store fails, leaving nothing behind", async (
   expect([pendingItems(), files.size]).toEqual([[], 0]);
 });
 
-test("a reply that the device can't store is asked for again", async () => {
-  network.intercept = (_request, send) => {
-    disk.writesFail = writesSent().length === 1;
-    return send();
-  };
-  const key = await walk();
-  await hurryUntil(() => expect(pendingItems()).toEqual([]));
-  expect(keysSent()).toEqual([key, key]);
-  expect(await xp()).toBe(60);
+test('a full device still sends its queue, and a restart then applies nothing twice', async () => {
+  network.goOffline();
+  const keys = [await walk(), await walk()];
+  disk.writesFail = true;
+  network.goOnline();
+  await synced();
+  expect(keysSent()).toEqual(keys);
+
+  await quitApp();
+  disk.writesFail = false;
+  await restoreSession();
+  await waitFor(() => expect(storedKeys('queue/')).toEqual([]));
+  expect(keysSent()).toEqual([...keys, ...keys]);
+  expect(await xp()).toBe(120);
 });
 
 test('the order holds when the clock is put back', async () => {

@@ -9,7 +9,7 @@ import { tryAgain } from '../../../services/connection';
 
 const RETRY = { title: 'Try again', onPress: () => tryAgain() };
 
-function noticeFor({ online, reachable, unreadable, pending }) {
+function noticeFor({ online, reachable, unreadable, pending, delayed }) {
   const waiting = `${plural(pending, 'change')} pending`;
   const reassurance = pending > 0 ? `${waiting}, safe on this device.` : 'Anything you log will sync later.';
   if (unreadable) {
@@ -26,7 +26,7 @@ function noticeFor({ online, reachable, unreadable, pending }) {
       action: RETRY,
     };
   }
-  if (pending > 0) return { icon: RefreshCw, title: waiting, action: { ...RETRY, title: 'Sync now' } };
+  if (delayed) return { icon: RefreshCw, title: waiting, action: { ...RETRY, title: 'Sync now' } };
   return null;
 }
 
