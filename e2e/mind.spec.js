@@ -19,7 +19,7 @@ async function start(page, server, screen, choices) {
 }
 
 async function expectLogged(page, person, activity) {
-  await expect(page.getByText(`+${activity.xp} XP`)).toBeVisible();
+  await expect(page.getByText(`+${activity.xp} XP`, { exact: true })).toBeVisible();
   await expect
     .poll(() => activitiesOf(person))
     .toMatchObject([{ pillar: 'mind', source: 'app', ...activity }]);
