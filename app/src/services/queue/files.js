@@ -13,8 +13,6 @@ export async function saveFile(name, { uri, json }) {
 
 export const readFileBytes = (name) => fileNamed(name).bytes();
 
-export const readFileJson = (name) => fileNamed(name).json();
-
 export const fileUri = async (name) => fileNamed(name).uri;
 
 export async function deleteFile(name) {

@@ -9,8 +9,6 @@ export async function saveFile(name, { uri, json }) {
 
 export const readFileBytes = async (name) => (await get(keyOf(name))).arrayBuffer();
 
-export const readFileJson = async (name) => JSON.parse(await (await get(keyOf(name))).text());
-
 export const fileUri = async (name) => URL.createObjectURL(await get(keyOf(name)));
 
 export const deleteFile = (name) => del(keyOf(name));

@@ -1,7 +1,7 @@
 // The offline queue: every write that must survive a lost connection goes through here. See docs/offline.md.
 import { randomUUID } from 'expo-crypto';
 import { draining } from './drain';
-import { deleteFile, fileUri, readFileJson, saveFile } from './files';
+import { deleteFile, fileUri, saveFile } from './files';
 import { eraseItems, findItem, saveItem, useQueue } from './items';
 import { dependantsOf, itemsOfRecord, movingItems, rewrites } from './order';
 import { isFinished, replyListeners, settling } from './settle';
@@ -110,5 +110,4 @@ export function onApplied(kind, listener) {
   return () => replyListeners.get(kind) === listener && replyListeners.delete(kind);
 }
 
-export const readQueuedJson = (item) => readFileJson(item.file.name);
 export const queuedFileUri = (item) => fileUri(item.file.name);
