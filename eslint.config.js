@@ -4,7 +4,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const APP_TESTS = ['app/**/*.test.js', 'app/testing/**'];
+const APP_TESTS = ['app/**/*.test.js', 'app/**/*.test.{ios,android}.js', 'app/testing/**'];
 const APP_SETTINGS = ['app/*.config.js', 'app/config/**'];
 const WEB_ONLY = ['app/**/*.web.js', 'app/public/**'];
 

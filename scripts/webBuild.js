@@ -12,7 +12,7 @@ const WEB_ROOT = path.join(APP, 'dist');
 const STAGING = path.join(APP, '.expo', `web-${process.pid}`);
 const STAMP = '.sources';
 
-const NOT_A_SOURCE = /^(dist|android|ios|testing|node_modules|\.expo|jest\.config\.js)$|\.test\.js$/;
+const NOT_A_SOURCE = /^(dist|android|ios|testing|node_modules|\.expo|jest\.config\.js)$|\.test\./;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
 // The two levels above take ten times as long and save a few percent.
 const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
