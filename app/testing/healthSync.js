@@ -41,7 +41,7 @@ export async function turnOnSync() {
   fireEvent.press(syncSwitch());
   await press('Next');
   await press('Turn on sync');
-  await waitFor(() => expect(screen.queryByText('Not now')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Not now')).not.toBeOnTheScreen());
 }
 
 export const syncEnded = () =>

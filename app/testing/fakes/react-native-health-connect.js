@@ -21,7 +21,7 @@ export const phone = {
       pageSize: 1000,
       lastPageToken: '',
       totalsAreEmpty: false,
-      // Called before each read; a test throws from it.
+      // Called before each read; a test throws from it, or makes it wait.
       beforeRead: jest.fn(),
     });
   },
@@ -63,9 +63,9 @@ function checkInitialized() {
     throw nativeError('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
 }
 
-function recordsMatching(recordType, options) {
+async function recordsMatching(recordType, options) {
   checkInitialized();
-  phone.beforeRead(recordType, options);
+  await phone.beforeRead(recordType, options);
   if (!phone.granted.includes(recordType)) throw nativeError('PERMISSION_ERROR', 'Caller lacks permission');
   const { timeRangeFilter, dataOriginFilter } = options;
   // Without the history permission, older records are left out with no error.
@@ -112,7 +112,7 @@ export async function requestPermission(permissions) {
 }
 
 export async function readRecords(recordType, options) {
-  const matching = recordsMatching(recordType, options);
+  const matching = await recordsMatching(recordType, options);
   const first = Number(options.pageToken ?? 0);
   const next = first + phone.pageSize;
   const records = matching.slice(first, next);
@@ -123,7 +123,7 @@ export async function readRecords(recordType, options) {
 }
 
 export async function aggregateRecord({ recordType, ...options }) {
-  const total = recordsMatching(recordType, options).reduce(
+  const total = (await recordsMatching(recordType, options)).reduce(
     (sum, { distance }) => sum + distance.inMeters,
     0,
   );

@@ -1,5 +1,5 @@
 // What Settings says and does when a health store can't be read.
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { nativeError, openHealthConnectSettings } from '../../../testing/fakes/react-native-health-connect';
 import {
@@ -100,6 +100,22 @@ if (Platform.OS === 'android') {
     store.beforeRead.mockReset();
     await comeToTheFront();
     expect(batchesSent()).toEqual([['a', 'b'], ['c']]);
+  });
+
+  test('a long first run shows its progress, and turning sync off stops it', async () => {
+    saveDailyRuns(...'abcdefghijklmnopqrstuvwxyz');
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    store.beforeRead.mockImplementation(() => store.beforeRead.mock.calls.length === 15 && held);
+    await turnOnSync();
+    await screen.findByText('Reading 14 of 26 workouts…');
+    expect(screen.getByRole('progressbar', { name: 'Sync progress' })).toHaveAccessibilityValue({ now: 50 });
+
+    await act(async () => void fireEvent.press(syncSwitch()));
+    release();
+    await syncEnded();
+    expect(batchesSent()).toEqual([]);
+    expect(store.beforeRead).toHaveBeenCalledTimes(15);
   });
 
   test('distances are read again only for the last few days', async () => {
