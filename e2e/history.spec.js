@@ -33,7 +33,7 @@ test('an edit changes the XP, on the detail and in the list', async ({ page, ser
   await expectAccessible(page);
 
   await button(page, 'Edit').click();
-  await button(page, 'Change type').click();
+  await page.getByRole('button', { name: /XP a minute Change$/ }).click();
   await page.getByRole('button', { name: /^Running/ }).click();
   await page.getByRole('textbox', { name: 'Duration' }).fill('25');
   await button(page, 'Save changes').click();
@@ -53,7 +53,7 @@ test('of a GPS record, only the type can be changed', async ({ page, server }) =
 
   await expect(page.getByText('Its time and distance were measured')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await button(page, 'Change type').click();
+  await page.getByRole('button', { name: /XP a minute Change$/ }).click();
   await page.getByRole('button', { name: /^Hiking/ }).click();
   await button(page, 'Save changes').click();
   await expect.poll(async () => (await me.get('/me')).xp).toBe(90);
@@ -87,7 +87,7 @@ test('a blocked deletion explains why, and offers to erase the route', async ({ 
   await openDetail(page, me);
   await deleteShown(page);
 
-  await expect(page.getByText("You've already spent the points that this earned")).toBeVisible();
+  await expect(page.getByLabel("This can't be deleted")).toContainText('already spent the points');
   await button(page, 'Erase the route').click();
   await expect(page.getByText('Route erased')).toBeVisible();
   expect((await me.get('/activities')).items).toMatchObject([{ xp: 60, hasRoute: false }]);

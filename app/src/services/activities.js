@@ -3,6 +3,7 @@ import { activityType } from '@wellbeing/rules/catalogue';
 import { dayOf } from '@wellbeing/rules/days';
 import { randomUUID } from 'expo-crypto';
 import { formatDuration } from '../data/format';
+import { dismissToast } from '../stores/toast';
 import { queryClient } from './cache';
 import { useConnection } from './connection';
 import { ApiError } from './http';
@@ -96,5 +97,7 @@ export async function settleNow(key) {
   const item = await answerOrTimeout(key);
   if (item?.state !== 'refused') return item?.state !== 'queued';
   await discardItem(key);
+  // The queue has just announced the refusal too.
+  dismissToast();
   throw new ApiError(item.error);
 }

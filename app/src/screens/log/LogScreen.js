@@ -20,7 +20,7 @@ export default function LogScreen({ navigation }) {
         <SearchResults query={query} onChoose={(typeId) => openType(navigation, typeId)} />
       ) : (
         <>
-          <ChipRow label="Pillar" options={PILLAR_OPTIONS} value={pillar} onChange={setPillar} />
+          <ChipRow scroll label="Pillar" options={PILLAR_OPTIONS} value={pillar} onChange={setPillar} />
           {pillar === 'body' ? <BodyChoices /> : <InAppChoices pillar={pillar} />}
         </>
       )}

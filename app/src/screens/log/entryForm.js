@@ -65,7 +65,7 @@ export function readForm(fields, { original, isSaved, units, sameDay, now }) {
   const daysBack = keepsDate ? Infinity : LIMITS.typedDaysBackOffered;
   const problems = entryProblems(activity, { today: keepsDate ? day : localDay(now), daysBack });
   if (!isDate) problems.startedAt = 'Choose a date.';
-  if (durationSec === null) problems.durationSec = 'Enter minutes, such as 45, or hours too, such as 1:30.';
+  if (durationSec === null) problems.durationSec = 'Enter a length such as 45, 1:30 or 1.5h.';
   if (isUnclear) problems.distanceM = 'Enter a number, such as 5 or 2.5.';
   if (problems.durationSec) return { activity, problems };
 

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disk } from '../../../testing/fakes/@react-native-async-storage/async-storage';
 import { startServer, synced } from '../../../testing/phone';
 import { openScreen, renderApp } from '../../../testing/renderApp';
+import { refresh } from '../../services/cache';
 
 let server;
 let person;
@@ -54,7 +55,7 @@ test('each problem shows beside its field after a try, and the text stays', asyn
   expect(screen.queryByText(/^Enter/)).toBeNull();
 
   await press('Save');
-  expect(screen.getByText(/^Enter minutes/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Enter a length/)).toBeOnTheScreen();
   expect(screen.getByText(/^Enter a number/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Duration')).toHaveDisplayValue('1.30');
 
@@ -128,4 +129,32 @@ test('an edit that the server refuses is explained on the form, and not left in 
   expect(screen.getByLabelText('Duration')).toHaveDisplayValue('10');
   expect([...disk.values.keys()].filter((key) => key.startsWith('queue'))).toEqual([]);
   expect(await saved()).toMatchObject([{ minutes: 30 }]);
+});
+
+test('the buddy switch is offered only during a challenge that the person has joined', async () => {
+  const today = localDay(new Date());
+  async function addChallenge(startsAt) {
+    const { id } = await server.admin.post('/challenges', {
+      title: 'Hundred minutes',
+      scope: 'company',
+      status: 'active',
+      startsAt,
+      endsAt: addDays(today, 10),
+      targets: { bodyMin: 100 },
+      tasks: [],
+    });
+    return `/challenges/${id}`;
+  }
+  const [running, upcoming] = [await addChallenge(today), await addChallenge(addDays(today, 2))];
+  await person.post(`${upcoming}/join`, {});
+  await openForm({ typeId: 'walking' });
+  expect(screen.queryByRole('switch')).toBeNull();
+
+  await person.post(`${running}/join`, {});
+  await act(() => refresh(['/home']));
+  await press(/^Buddy workout/, 'switch');
+  type('Duration', '20');
+  await saveAndSync();
+  expect(await saved()).toMatchObject([{ buddy: true, xp: 40 }]);
+  expect((await person.get(running)).mine.parts.body).toBe(40);
 });

@@ -1,14 +1,18 @@
 // The activity form. Of a GPS or health record, only the type and the buddy switch can change.
 import { activityType } from '@wellbeing/rules/catalogue';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import { space } from '../../../theme';
 import { useEntryForm } from '../useEntryForm';
 import BuddySwitch from './BuddySwitch';
 import DayChooser from './DayChooser';
 import DistanceField from './DistanceField';
 import DurationField from './DurationField';
+import FavouriteStar from './FavouriteStar';
 import GpsPrompt from './GpsPrompt';
 import TypeChooser from './TypeChooser';
 import XpPreview from './XpPreview';
@@ -21,16 +25,24 @@ export default function ActivityForm({ initial, saved, replaces }) {
   const footer = (
     <>
       {form.failure && <Notice tone="danger" title="Not saved" message={form.failure} />}
-      <XpPreview gain={form.gain} />
+      {Object.keys(errors).length > 0 ? (
+        <Text tone="danger">Check what is marked above.</Text>
+      ) : (
+        <XpPreview gain={form.gain} />
+      )}
       <Button title={saved ? 'Save changes' : 'Save'} busy={form.busy} onPress={form.submit} />
     </>
   );
 
   return (
-    <Screen title={saved ? 'Edit activity' : 'Log activity'} footer={footer}>
+    <Screen
+      title={saved ? 'Edit activity' : 'Log activity'}
+      action={<FavouriteStar inHeader type={type} />}
+      footer={footer}
+    >
       <TypeChooser type={type} onChange={change('typeId')} />
       {initial.source === 'manual' ? (
-        <Card>
+        <Card style={styles.fields}>
           <DurationField form={form} />
           {type.distance && <DistanceField form={form} />}
           <DayChooser value={fields.day} error={errors.startedAt} onChange={change('day')} />
@@ -43,3 +55,7 @@ export default function ActivityForm({ initial, saved, replaces }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, padding: space.lg },
+});

@@ -1,9 +1,9 @@
 // "I did this with someone", offered while the person is in a running challenge.
+import { useState } from 'react';
 import Card from '../../../components/Card';
 import { Users } from '../../../components/icons';
 import SwitchRow from '../../../components/SwitchRow';
 import { useHome } from '../../../hooks/useHome';
-import { useState } from 'react';
 
 export default function BuddySwitch({ value, onChange }) {
   const challenges = useHome().data?.challenges ?? [];

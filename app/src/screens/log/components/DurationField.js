@@ -1,13 +1,11 @@
 // The form's duration: common lengths in one tap, or any length typed.
 import { Platform, StyleSheet, View } from 'react-native';
-import ChipRow from '../../../components/ChipRow';
+import Chip from '../../../components/Chip';
 import { Clock } from '../../../components/icons';
 import TextField from '../../../components/TextField';
 import { formatDuration } from '../../../data/format';
 import { space } from '../../../theme';
 import { PRESET_MINUTES } from '../entryForm';
-
-const PRESETS = PRESET_MINUTES.map((minutes) => ({ value: minutes * 60, label: `${minutes} min` }));
 
 // A number pad has no colon and no "h".
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' });
@@ -34,17 +32,25 @@ export default function DurationField({ form }) {
         error={form.errors.durationSec}
         onChangeText={setText}
       />
-      <ChipRow
-        label="Common lengths"
-        tone="body"
-        options={PRESETS}
-        value={durationSec}
-        onChange={(seconds) => setText(String(seconds / 60))}
-      />
+      <View role="radiogroup" aria-label="Common lengths" style={styles.presets}>
+        {PRESET_MINUTES.map((minutes) => (
+          <View key={minutes} style={styles.preset}>
+            <Chip
+              role="radio"
+              tone="body"
+              label={`${minutes} min`}
+              selected={durationSec === minutes * 60}
+              onPress={() => setText(String(minutes))}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  preset: { flexGrow: 1, flexBasis: '30%' },
 });

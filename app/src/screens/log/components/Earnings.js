@@ -1,5 +1,6 @@
 // The body of the summary. Until the server's `reply` comes, the figures are this device's own working.
 import { activityType } from '@wellbeing/rules/catalogue';
+import { localDay } from '@wellbeing/rules/days';
 import { BODY_MINUTES_CAP, pointsEarned } from '@wellbeing/rules/xp';
 import { StyleSheet, View } from 'react-native';
 import FinishEmblem from '../../../components/FinishEmblem';
@@ -12,7 +13,7 @@ import Section from '../../../components/Section';
 import StatTile from '../../../components/StatTile';
 import { iconOf } from '../../../data/activityIcons';
 import { amountOf, joinFacts, paceOf } from '../../../data/activityText';
-import { formatMinutes, formatNumber } from '../../../data/format';
+import { formatDay, formatMinutes, formatNumber } from '../../../data/format';
 import { useActivitiesOn } from '../../../hooks/useActivities';
 import { useMe } from '../../../hooks/useMe';
 import { usePendingXp } from '../../../hooks/usePendingXp';
@@ -64,7 +65,12 @@ export default function Earnings({ activity, reply, isDelayed }) {
           variant="title"
           align="center"
           title={reply?.levelledUp ? `You reached level ${reply.me.level}` : PRAISE[type.pillar]}
-          subtitle={joinFacts(type.name, amountOf(activity, units), paceOf(activity, units)?.text)}
+          subtitle={joinFacts(
+            type.name,
+            amountOf(activity, units),
+            paceOf(activity, units)?.text,
+            activity.day !== localDay(new Date()) && formatDay(activity.day),
+          )}
         />
       </View>
       <Grid>

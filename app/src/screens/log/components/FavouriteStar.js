@@ -4,9 +4,10 @@ import Touchable from '../../../components/Touchable';
 import { useFavouriteTypes } from '../../../hooks/useFavouriteTypes';
 import { colors, layout, sizes, tones } from '../../../theme';
 
-export default function FavouriteStar({ type }) {
+export default function FavouriteStar({ type, inHeader }) {
   const { ids, toggle } = useFavouriteTypes();
   const isFavourite = ids.includes(type.id);
+  const outline = isFavourite ? tones.warning.ink : colors.fieldBorder;
   return (
     <Touchable
       role="checkbox"
@@ -17,7 +18,7 @@ export default function FavouriteStar({ type }) {
     >
       <Star
         size={sizes.icon}
-        color={isFavourite ? tones.warning.ink : colors.fieldBorder}
+        color={inHeader ? colors.white : outline}
         fill={isFavourite ? colors.star : 'none'}
       />
     </Touchable>

@@ -14,18 +14,17 @@ const PAGES = {
     title: 'Take a moment',
     subtitle: 'A few quiet minutes count as much as a walk.',
     hints: {
-      breathing: 'Follow the circle for a few minutes',
-      focus: 'One thing at a time, on a timer',
-      'daily-question': 'Answered in seconds',
+      breathing: `Follow the circle, for ${activityType('breathing').xpPerMinute} XP a minute`,
+      focus: `One thing at a time, for ${activityType('focus').xpPerMinute} XP a minute`,
+      'daily-question': `A few seconds, for ${ANSWER_XP} XP`,
     },
   },
   spirit: {
     title: 'Notice the good',
     subtitle: 'Only you can read what you write.',
-    hints: { journal: 'Three good things and a reflection' },
+    hints: { journal: `Three good things, for ${JOURNAL_XP} XP a day` },
   },
 };
-const FIXED_XP = { 'daily-question': ANSWER_XP, journal: JOURNAL_XP };
 
 export default function InAppChoices({ pillar }) {
   const navigation = useNavigation();
@@ -44,7 +43,6 @@ export default function InAppChoices({ pillar }) {
               filled={index === 0}
               title={type.name}
               hint={hints[type.id]}
-              badge={FIXED_XP[type.id] ? `${FIXED_XP[type.id]} XP` : `${type.xpPerMinute} XP/min`}
               onPress={() => openType(navigation, type.id)}
             />
           ))}

@@ -1,13 +1,11 @@
 // The form's activity type, which a search can swap for another.
 import { ACTIVITY_TYPES } from '@wellbeing/rules/catalogue';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/Button';
+import Card from '../../../components/Card';
 import Dialog from '../../../components/Dialog';
+import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
 import Text from '../../../components/Text';
-import { layout } from '../../../theme';
-import FavouriteStar from './FavouriteStar';
 import SearchResults from './SearchResults';
 import TypeIcon from './TypeIcon';
 import TypeList from './TypeList';
@@ -22,16 +20,20 @@ export default function TypeChooser({ type, onChange }) {
   }
 
   return (
-    <View style={layout.row}>
-      <TypeIcon typeId={type.id} size={56} />
-      <View style={layout.grow}>
-        <Text variant="section">{type.name}</Text>
-        <Text>{type.xpPerMinute} XP a minute</Text>
-      </View>
-      <View style={styles.actions}>
-        <FavouriteStar type={type} />
-        <Button small variant="plain" title="Change" label="Change type" onPress={() => setQuery('')} />
-      </View>
+    <>
+      <Card flush>
+        <Row
+          leading={<TypeIcon typeId={type.id} size={48} />}
+          title={type.name}
+          hint={`${type.xpPerMinute} XP a minute`}
+          trailing={
+            <Text variant="label" tone="brand">
+              Change
+            </Text>
+          }
+          onPress={() => setQuery('')}
+        />
+      </Card>
       {query !== null && (
         <Dialog title="Change type" onClose={() => setQuery(null)}>
           <SearchField label="Search activities" value={query} onChangeText={setQuery} />
@@ -42,10 +44,6 @@ export default function TypeChooser({ type, onChange }) {
           )}
         </Dialog>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-});
