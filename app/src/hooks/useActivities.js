@@ -25,9 +25,7 @@ export function useActivities({ from, to, pillar } = {}) {
   return { ...query, items, fetched, hasAllOf };
 }
 
-// These two start from History's own list, which also keeps that ready for use offline.
-export const useRecentBodyActivities = () => useActivities().items.filter(({ pillar }) => pillar === 'body');
-
+// A recent day is already in the unfiltered list, which Home keeps on the device for use offline.
 export function useActivitiesOn(day) {
   const isListed = useActivities().hasAllOf(day);
   const { items } = useActivities(isListed ? {} : { from: day, to: day });

@@ -29,12 +29,12 @@ export function openType(navigation, typeId) {
   else navigation.navigate('LogForm', { typeId });
 }
 
-// The latest activity of each type, as something to log again. A measured distance won't be the same twice.
+// The latest activity of each Body type, as something to log again. A measured distance won't be the same twice.
 export function repeatsOf(activities, count) {
   const isLatestOfType = (activity) =>
     activities.find(({ typeId }) => typeId === activity.typeId) === activity;
   return activities
-    .filter(isLatestOfType)
+    .filter((activity) => activity.pillar === 'body' && isLatestOfType(activity))
     .slice(0, count)
     .map(({ typeId, durationSec, distanceM, source }) => ({
       typeId,

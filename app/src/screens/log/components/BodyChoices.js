@@ -8,7 +8,7 @@ import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import { iconOf } from '../../../data/activityIcons';
 import { useFavouriteTypes } from '../../../hooks/useFavouriteTypes';
-import { useRecentBodyActivities } from '../../../hooks/useActivities';
+import { useActivities } from '../../../hooks/useActivities';
 import { openType, POPULAR_TYPES, repeatsOf, SHELVES } from '../choices';
 import GpsPrompt from './GpsPrompt';
 import RepeatTiles from './RepeatTiles';
@@ -17,7 +17,7 @@ const RECENTS_SHOWN = 4;
 
 export default function BodyChoices() {
   const navigation = useNavigation();
-  const repeats = repeatsOf(useRecentBodyActivities(), RECENTS_SHOWN);
+  const repeats = repeatsOf(useActivities().items, RECENTS_SHOWN);
   const favourites = useFavouriteTypes().ids.map(activityType).filter(Boolean);
   const offered = new Set([...repeats.map(({ typeId }) => typeId), ...favourites.map(({ id }) => id)]);
   const popular = offered.size < RECENTS_SHOWN ? POPULAR_TYPES.filter(({ id }) => !offered.has(id)) : [];

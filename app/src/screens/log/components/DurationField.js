@@ -52,5 +52,5 @@ export default function DurationField({ form }) {
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  preset: { flexGrow: 1, flexBasis: '30%' },
+  preset: { flexGrow: 1, flexBasis: '30%', minWidth: 88 },
 });

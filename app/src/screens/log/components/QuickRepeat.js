@@ -3,14 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import Card from '../../../components/Card';
 import { Plus } from '../../../components/icons';
 import Row from '../../../components/Row';
-import { useRecentBodyActivities } from '../../../hooks/useActivities';
+import { useActivities } from '../../../hooks/useActivities';
 import { repeatsOf } from '../choices';
 import RepeatTiles from './RepeatTiles';
 
 export default function QuickRepeat() {
   const navigation = useNavigation();
-  const repeats = repeatsOf(useRecentBodyActivities(), 2);
+  const { items, isPending } = useActivities();
+  const repeats = repeatsOf(items, 2);
   if (repeats.length > 0) return <RepeatTiles title="Log it again" repeats={repeats} />;
+  if (isPending) return null;
 
   return (
     <Card flush>
