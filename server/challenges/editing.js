@@ -93,9 +93,10 @@ export async function isLocked({ db, now }, challenge) {
 }
 
 async function checkStatus(context, saved, edited) {
-  if (edited.status === saved.status) return;
-  if (edited.status === 'active') refuseProblems(publishProblems(edited, todayOf(context)));
-  else if (await participantsOf(context.db, saved).executeTakeFirst()) {
+  if (edited.status === 'active') {
+    const isNewEnd = saved.status === 'draft' || edited.endsAt < saved.endsAt;
+    if (isNewEnd) refuseProblems(publishProblems(edited, todayOf(context)));
+  } else if (await participantsOf(context.db, saved).executeTakeFirst()) {
     refuseProblems({ status: 'People have joined, so this cannot go back to being a draft.' }, 'locked');
   }
 }

@@ -103,8 +103,8 @@ export class Ranking {
   individual = {
     entries: () => this.#order,
     rowOf: this.#personRow,
-    positionOf: (personId) => {
-      const entry = this.#people.get(personId);
+    positionOf: (person) => {
+      const entry = this.#people.get(person.id);
       return entry ? positionIn(this.#order, entry, byPlace) : -1;
     },
   };
@@ -115,16 +115,18 @@ export class Ranking {
       return this.#teamView;
     },
     rowOf: teamRow,
-    positionOf: (personId) => {
-      const teamId = this.#people.get(personId)?.team?.id;
+    // Someone who is not on the board follows the team that they are in now.
+    positionOf: (person) => {
+      const entry = this.#people.get(person.id);
+      const teamId = entry ? entry.team?.id : person.teamId;
       return teamId ? this.team.entries().findIndex((team) => team.id === teamId) : -1;
     },
   };
 
   // The person's row, or their team's, with the gap to the next place up.
-  ownRow(viewName, personId) {
+  ownRow(viewName, person) {
     const { entries, rowOf, positionOf } = this[viewName];
-    const position = positionOf(personId);
+    const position = positionOf(person);
     if (position < 0) return null;
     const row = rowOf(entries()[position]);
     return { ...row, gap: row.rank > 1 ? gapBetween(row, rowOf(entries()[row.rank - 2])) : null };

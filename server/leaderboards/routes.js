@@ -31,22 +31,18 @@ function filterOf({ view, search, teamId }) {
   return (entry) => inTeam(entry) && words.every((word) => entry.nameKey.includes(word));
 }
 
-function startOf(view, { cursor, around, limit }, userId) {
-  const middle = around ? view.positionOf(userId) : 0;
+function startOf(view, { cursor, around, limit }, me) {
+  const middle = around ? view.positionOf(me) : 0;
   return readCursor(cursor, position) ?? Math.max(0, middle - Math.floor(limit / 2));
 }
 
 // The page's JSON without its closing brace, so that the caller's own fields can follow.
-function openPage(ranking, query, userId) {
+function openPage(ranking, query, me) {
   const view = ranking[query.view];
   const entries = view.entries();
   const matches = filterOf(query);
   const positions = [];
-  for (
-    let at = startOf(view, query, userId);
-    at < entries.length && positions.length <= query.limit;
-    at += 1
-  ) {
+  for (let at = startOf(view, query, me); at < entries.length && positions.length <= query.limit; at += 1) {
     if (matches(entries[at])) positions.push(at);
   }
   const rows = toPage(positions, query.limit, {
@@ -57,10 +53,10 @@ function openPage(ranking, query, userId) {
 }
 
 // Nearly every request is for the first page, which is the same for everyone until the board changes.
-function sharedPage({ ranking, cached }, query, userId) {
+function sharedPage({ ranking, cached }, query, me) {
   const { view, cursor, around, search, teamId, limit } = query;
-  if (cursor || around || search || teamId || limit !== USUAL_ROWS) return openPage(ranking, query, userId);
-  if (!cached.has(view)) cached.set(view, openPage(ranking, query, userId));
+  if (cursor || around || search || teamId || limit !== USUAL_ROWS) return openPage(ranking, query, me);
+  if (!cached.has(view)) cached.set(view, openPage(ranking, query, me));
   return cached.get(view);
 }
 
@@ -69,12 +65,12 @@ async function readLeaderboard(context) {
   const board = await currentBoard(context, params.id);
   const final = board.challenge.status === 'ended';
   const own = {
-    me: board.ranking.ownRow(query.view, me.id),
+    me: board.ranking.ownRow(query.view, me),
     final,
     asOf: instantAt(final ? board.challenge.finalAt : now),
   };
   reply.type('application/json; charset=utf-8');
-  return `${sharedPage(board, query, me.id)},${JSON.stringify(own).slice(1)}`;
+  return `${sharedPage(board, query, me)},${JSON.stringify(own).slice(1)}`;
 }
 
 export default [

@@ -46,7 +46,7 @@ export class Audience {
     const rows = await this.#server.database.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['sessions.id', 'users.role', 'users.teamId'])
+      .select(['sessions.id', 'sessions.expiresAt', 'users.role', 'users.teamId'])
       .where(
         'sessions.id',
         'in',
@@ -55,7 +55,7 @@ export class Audience {
       .where('sessions.expiresAt', '>', this.#server.clock.now())
       .where('users.active', '=', 1)
       .execute();
-    const bySession = new Map(rows.map(({ id, ...standing }) => [id, standing]));
+    const bySession = new Map(rows.map(({ id, ...current }) => [id, current]));
     for (const listener of listeners) {
       const current = bySession.get(listener.me.sessionId);
       if (current) Object.assign(listener.me, current);

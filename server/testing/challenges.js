@@ -1,6 +1,9 @@
 // Test helpers: challenges, photos and journal entries made through the real routes.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { dayAt } from '#rules/days';
+import { addPeople } from '../account/enrol.js';
+import { chunked } from '../chunked.js';
 
 // A published January challenge of 100 Body minutes for the whole company, unless the fields say otherwise.
 export const challengeForm = (fields) => ({
@@ -53,3 +56,26 @@ export async function refusalOf(attempt) {
   const { status, body } = await attempt;
   return `${status} ${body.code}`;
 }
+
+// Puts people straight onto a board, with progress spread from 0 to 100, quicker than the routes could.
+export const addCrowd = ({ database, clock, orgId }, challenge, size) =>
+  database.write(async (db) => {
+    const now = clock.now();
+    const named = (_, index) => ({ email: `crowd${index}@example.com`, displayName: `Crowd ${index}` });
+    const people = await addPeople({ db, now }, orgId, Array.from({ length: size }, named));
+    const joining = {
+      joined: 1,
+      joinedAt: now,
+      joinedDay: dayAt(now),
+      arrivalsAtJoin: 0,
+      countedRevision: 0,
+    };
+    const rows = people.map(({ id }, index) => ({
+      userId: id,
+      challengeId: challenge.id,
+      body: index % 101,
+      progress: index % 101,
+      ...joining,
+    }));
+    for (const some of chunked(rows, 1000)) await db.insertInto('participations').values(some).execute();
+  });
