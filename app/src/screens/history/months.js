@@ -1,9 +1,5 @@
 // Months as YYYY-MM text, and their weeks for a calendar.
-import { addDays, monthOf } from '@wellbeing/rules/days';
-
-export const firstDayOf = (month) => `${month}-01`;
-
-export const monthAfter = (month) => monthOf(addDays(firstDayOf(month), 31));
+import { addDays, firstDayOf, monthAfter, monthOf } from '@wellbeing/rules/days';
 
 export const monthBefore = (month) => monthOf(addDays(firstDayOf(month), -1));
 

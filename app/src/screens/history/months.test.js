@@ -1,5 +1,6 @@
 // Month arithmetic across short months and year ends.
-import { lastDayOf, monthAfter, monthBefore, weeksOf } from './months';
+import { monthAfter } from '@wellbeing/rules/days';
+import { lastDayOf, monthBefore, weeksOf } from './months';
 
 test('months step over a year end and a leap day', () => {
   expect([monthAfter('2026-12'), monthAfter('2027-01'), monthAfter('2027-02')]).toEqual([

@@ -1,4 +1,5 @@
 // Steps from month to month, and shows each pillar's total in it.
+import { monthAfter } from '@wellbeing/rules/days';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
@@ -10,7 +11,7 @@ import Touchable from '../../../components/Touchable';
 import { joinFacts } from '../../../data/activityText';
 import { formatMonth, formatNumber, plural } from '../../../data/format';
 import { colors, layout, radius, space } from '../../../theme';
-import { monthAfter, monthBefore } from '../months';
+import { monthBefore } from '../months';
 import MonthPicker from './MonthPicker';
 
 const TILES = [
