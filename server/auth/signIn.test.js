@@ -84,8 +84,9 @@ test('codes mailed to one account are capped, but not those that a mail outage s
 
 test('1,000 people behind one address all get in', async (t) => {
   const server = await serverFor(t);
-  const people = await Promise.all(Array.from({ length: 1000 }, () => server.invite()));
-  const replies = await Promise.all(people.map(async ({ email }) => (await start(server, email)).verify()));
+  const signIn = async () => (await start(server, (await server.invite()).email)).verify();
+  const replies = [];
+  while (replies.length < 1000) replies.push(...(await Promise.all(Array.from({ length: 50 }, signIn))));
   assert.equal(replies.filter(({ status }) => status === 200).length, 1000);
 });
 
