@@ -118,6 +118,20 @@ if (Platform.OS === 'android') {
     expect(store.beforeRead).toHaveBeenCalledTimes(15);
   });
 
+  test("a distance that couldn't be read holds no workout back, and the next run brings it", async () => {
+    const distances = async () => (await person.get('/activities')).items.map(({ distanceM }) => distanceM);
+    saveDailyRuns(...'abcde');
+    failReadsWhen((type) => type === 'Distance', nativeError('PERMISSION_ERROR', 'Not in the foreground'));
+    await turnOnSync();
+    await syncEnded();
+    expect(await distances()).toEqual(Array(5).fill(null));
+
+    store.beforeRead.mockReset();
+    await comeToTheFront();
+    await screen.findByText('5 workouts updated');
+    expect(await distances()).toEqual(Array(5).fill(5000));
+  });
+
   test('distances are read again only for the last few days', async () => {
     saveDailyRuns(...'abcdefgh');
     await turnOnSync();

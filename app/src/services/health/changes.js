@@ -15,11 +15,13 @@ const isSameSession = (workout, known) =>
   workout.typeId === known.typeId;
 
 const isNews = (workout, known) =>
-  !isSameSession(workout, known) || (Boolean(workout.distanceM) && workout.distanceM !== known.distanceM);
+  !isSameSession(workout, known) ||
+  (workout.distanceM !== undefined && workout.distanceM !== known.distanceM);
 
 function needsDistance(source, workout, known) {
   if (!source.readDistance || !activityType(workout.typeId).distance) return false;
-  return !isSameSession(workout, known) || Date.now() - Date.parse(workout.endedAt) < DISTANCE_SETTLES_MS;
+  if (!isSameSession(workout, known) || known.distanceM === undefined) return true;
+  return Date.now() - Date.parse(workout.endedAt) < DISTANCE_SETTLES_MS;
 }
 
 // `known` maps an externalId to the version that was sent. Each batch goes to `send` as soon as it is ready, so

@@ -1,6 +1,6 @@
 // The HealthSource for Android, on Health Connect.
 import { instantAt, localInstant, MINUTE_MS } from '@wellbeing/rules/days';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { healthConnectType } from './healthConnectTypes';
 import HealthProblem, { loadLibrary } from './HealthProblem';
 
@@ -14,9 +14,16 @@ const library = () => loadLibrary(() => require('react-native-health-connect'));
 
 const lengthOf = ({ startTime, endTime }) => Date.parse(endTime) - Date.parse(startTime);
 const isQuotaError = (error) => /quota|rate limit/i.test(error.message);
+const allows = (granted, wanted) =>
+  granted.some(({ accessType, recordType }) => accessType === 'read' && recordType === wanted);
+
+let mayReadDistance = false;
+
 // Distance is optional, and the history permission is never reported even when it was given.
-const allowsWorkouts = (granted) =>
-  granted.some(({ accessType, recordType }) => accessType === 'read' && recordType === 'ExerciseSession');
+function checkPermissions(granted) {
+  if (!allows(granted, 'ExerciseSession')) throw new HealthProblem('refused');
+  mayReadDistance = allows(granted, 'Distance');
+}
 
 const between = (from, to) => ({
   operator: 'between',
@@ -102,13 +109,13 @@ export default {
     const granted = await library().requestPermission(
       PERMISSIONS.map((recordType) => ({ accessType: 'read', recordType })),
     );
-    if (!allowsWorkouts(granted)) throw new HealthProblem('refused');
+    checkPermissions(granted);
   },
 
   async listWorkouts(since) {
     await start();
     // Only this tells of a revocation: a read also fails with PERMISSION_ERROR when the app leaves the screen.
-    if (!allowsWorkouts(await library().getGrantedPermissions())) throw new HealthProblem('refused');
+    checkPermissions(await library().getGrantedPermissions());
     try {
       return (await readSessions(since.getTime(), Date.now())).map(toWorkout);
     } catch (error) {
@@ -117,7 +124,9 @@ export default {
   },
 
   // Sessions hold no distance. It is in records of its own, which every app on the phone writes for the same time.
+  // Gives null when there is none, and undefined when it can't be known now.
   async readDistance({ startedAt, endedAt, origin }) {
+    if (!mayReadDistance) return undefined;
     const [from, to] = [Date.parse(startedAt), Date.parse(endedAt)];
     const filter = { timeRangeFilter: between(from, to), dataOriginFilter: [origin] };
     try {
@@ -125,10 +134,11 @@ export default {
       // The total can be 0 although the app wrote records.
       const metres =
         total.DISTANCE.inMeters || sumDistances(await readAllPages('Distance', filter), from, to);
-      return Math.round(metres) || null;
+      // In the background, a read may find nothing in place of failing.
+      return Math.round(metres) || (AppState.currentState === 'background' ? undefined : null);
     } catch (error) {
       if (isQuotaError(error)) throw new HealthProblem('busy', error);
-      return null;
+      return undefined;
     }
   },
 

@@ -1,5 +1,6 @@
 // The Android source, against a stand-in for the Health Connect library.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wellbeing/rules/days';
+import { setAppState } from '../../../testing/appState';
 import { nativeError, phone } from '../../../testing/fakes/react-native-health-connect';
 import source from './healthConnect';
 
@@ -38,7 +39,14 @@ test('exercise alone is enough, and gives 30 days with no distances', async () =
   phone.save({ id: 'recent', start: daysAgo(2), minutes: 30, metres: 5000 });
   phone.save({ id: 'older', start: daysAgo(60), minutes: 30 });
   expect(await listedIds()).toEqual(['recent']);
+  expect(await firstDistance()).toBeUndefined();
+});
+
+test('finding no distance is final only while the app is in front', async () => {
+  saveDaily('a');
   expect(await firstDistance()).toBeNull();
+  setAppState('background');
+  expect(await firstDistance()).toBeUndefined();
 });
 
 test('the history permission is asked for, and a new process starts the client again', async () => {
