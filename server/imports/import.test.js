@@ -195,9 +195,10 @@ test('imports move a challenge from the time of joining, and only once', async (
 
 test('a correction that overdraws the points is not refused, and the balance shows 0', async () => {
   const person = await addSyncingPerson(server);
-  const reward = await server.admin.post('/rewards', { title: 'Coffee', cost: 6, stock: null, active: true });
   await person.sync(workout('a', '07:00', '07:30'));
-  await person.post('/redemptions', { rewardId: reward.id });
+  await server.database.write((db) =>
+    db.updateTable('standings').set({ pointsSpent: 6 }).where('userId', '=', person.id).execute(),
+  );
 
   assert.deepEqual(await person.sync(workout('a', '07:00', '07:10')), ['updated']);
   assert.equal((await person.get('/me')).points, 0);

@@ -29,7 +29,7 @@ export default function HealthWorkoutsScreen() {
   const units = useMe()?.units ?? 'km';
   const on = useHealthSync((sync) => sync.on);
   const rejected = useHealthSync((sync) => sync.rejected);
-  const query = usePagedData('/imports');
+  const query = usePagedData('/imports', { staleTime: 0 });
 
   const header = (
     <View style={styles.header}>
