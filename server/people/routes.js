@@ -6,7 +6,7 @@ import { createPerson, editPerson } from './changes.js';
 import { listPeople, person, status } from './directory.js';
 import { invitePerson, inviteUninvited } from './invitations.js';
 import { listQuery } from './lists.js';
-import { createTeam, listTeams, renameTeam, team } from './teams.js';
+import { createTeam, deleteTeam, listTeams, renameTeam, team } from './teams.js';
 
 // Roomy, so that rules/people.js is what judges a name or an email and words the refusal.
 const typed = text(2000);
@@ -44,6 +44,13 @@ export default [
     body: teamFields,
     response: team,
     handler: renameTeam,
+  },
+  {
+    method: 'DELETE',
+    url: '/teams/:id',
+    summary: 'Delete a team that has no active people and no unfinished challenge',
+    params: idParams,
+    handler: deleteTeam,
   },
   {
     method: 'GET',

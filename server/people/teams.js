@@ -1,8 +1,10 @@
 // An organisation's teams.
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { teamProblems, tidyName } from '#rules/people';
-import { addTeam, nameKeyOf } from '../account/enrol.js';
-import { found, refuseProblems } from '../errors.js';
+import { addTeam, nameKeyOf, recordTeamMoves } from '../account/enrol.js';
+import { countingTeam } from '../challenges/results.js';
+import { found, refusal, refuseProblems } from '../errors.js';
 import { announceChange, lockStaff } from './guards.js';
 import { matching, pageByName } from './lists.js';
 
@@ -53,4 +55,44 @@ export async function renameTeam(context) {
     .execute();
   announceChange(context);
   return { ...current, name };
+}
+
+// Its own challenge, or a company one in which someone counts for it.
+const unfinishedChallengeOf = ({ db, me }, teamId) =>
+  db
+    .selectFrom('challenges')
+    .leftJoin('participations', 'participations.challengeId', 'challenges.id')
+    .select('challenges.title')
+    .where('challenges.orgId', '=', me.orgId)
+    .where('challenges.status', '!=', 'ended')
+    .where((eb) =>
+      eb.or([
+        eb('challenges.teamId', '=', teamId),
+        eb(countingTeam(sql.ref('challenges.opensAt')), '=', teamId),
+      ]),
+    )
+    .limit(1)
+    .executeTakeFirst();
+
+export async function deleteTeam(context) {
+  const { db, now, params } = context;
+  await lockStaff(context);
+  const { id, people } = found(await findTeam(context, params.id));
+  if (people > 0) throw refusal('in_use', 'Move its people to another team first.');
+  const challenge = await unfinishedChallengeOf(context, id);
+  if (challenge)
+    throw refusal('in_use', `The team is part of "${challenge.title}", whose results are not final yet.`);
+
+  const leavers = await db
+    .updateTable('users')
+    .set({ teamId: null })
+    .where('teamId', '=', id)
+    .returning('id')
+    .execute();
+  await recordTeamMoves(
+    db,
+    leavers.map((leaver) => ({ userId: leaver.id, movedAt: now, teamId: null })),
+  );
+  await db.deleteFrom('teams').where('id', '=', id).execute();
+  announceChange(context);
 }

@@ -21,7 +21,14 @@ export default function Records({ label, columns, items, onOpen, actions }) {
       onOpen && { title: 'Open', cell: open, flex: 0.5, numeric: true },
       actions && { title: 'Actions', cell: buttons, flex: 2.2, numeric: true },
     ];
-    return <Table label={label} columns={[...columns, ...controls.filter(Boolean)]} items={items} />;
+    return (
+      <Table
+        label={label}
+        columns={[...columns, ...controls.filter(Boolean)]}
+        items={items}
+        onRowPress={onOpen}
+      />
+    );
   }
 
   const hintOf = (item) =>

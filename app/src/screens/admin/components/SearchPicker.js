@@ -1,6 +1,5 @@
 // A field whose value is one record of a long list, or none. A value is { id, name }.
 import { useRef, useState } from 'react';
-import Card from '../../../components/Card';
 import Field from '../../../components/Field';
 import { ChevronDown, ChevronUp } from '../../../components/icons';
 import InputBox from '../../../components/InputBox';
@@ -36,11 +35,7 @@ export default function SearchPicker({ label, noneLabel, value, error, onChange,
           <Chevron size={sizes.icon} color={colors.hint} />
         </InputBox>
       </Touchable>
-      {isOpen && (
-        <Card flush>
-          <SearchMatches {...source} noneLabel={noneLabel} onChoose={choose} />
-        </Card>
-      )}
+      {isOpen && <SearchMatches {...source} noneLabel={noneLabel} onChoose={choose} />}
     </Field>
   );
 }

@@ -8,9 +8,9 @@ import { useAdminData } from '../hooks/useAdminData';
 import { Upload } from '../icons';
 
 export default function SetupChecklist({ counts, open }) {
-  const rewards = useAdminData('/rewards');
+  const rewards = useAdminData('/rewards?all=true');
   const goals = useAdminData('/goals');
-  const challenges = useAdminData('/challenges');
+  const challenges = useAdminData('/challenges?limit=1');
   if ([rewards, goals, challenges].some((query) => query.isLoading)) return <Loading />;
 
   const hasAny = (query) => query.data?.items.length > 0;

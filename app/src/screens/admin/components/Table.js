@@ -1,10 +1,12 @@
 // Rows under column headings. A column is { title, cell(item), flex, numeric }.
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
 import { colors, layout, space } from '../../../theme';
 
-export default function Table({ label, columns, items }) {
+export default function Table({ label, columns, items, onRowPress }) {
+  // Pressing a row is a short cut for the mouse; the keyboard uses the button in it.
+  const Line = onRowPress ? Pressable : View;
   const cellStyle = ({ flex = 1, numeric }) => [layout.grow, { flex }, numeric ? styles.end : styles.start];
 
   function renderCell(column, item, isFirst) {
@@ -29,13 +31,18 @@ export default function Table({ label, columns, items }) {
         ))}
       </View>
       {items.map((item, index) => (
-        <View key={item.id ?? index} role="row" style={[styles.row, styles.ruled]}>
+        <Line
+          key={item.id ?? index}
+          role="row"
+          style={[styles.row, styles.ruled]}
+          {...(onRowPress && { tabIndex: -1, onPress: () => onRowPress(item) })}
+        >
           {columns.map((column, place) => (
             <View key={column.title} role="cell" style={cellStyle(column)}>
               {renderCell(column, item, place === 0)}
             </View>
           ))}
-        </View>
+        </Line>
       ))}
     </Card>
   );

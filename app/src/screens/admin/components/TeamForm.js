@@ -1,5 +1,6 @@
-// Adds or renames a team.
+// Adds, renames or deletes a team.
 import { teamProblems } from '@wellbeing/rules/people';
+import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
 import { saveTo, useRecordForm } from '../hooks/useRecordForm';
 import { STAFF_PATHS } from '../staffPaths';
@@ -14,9 +15,20 @@ export default function TeamForm({ team, onClose }) {
     savedMessage: 'Team saved',
     onClose,
   });
+  const remove = () => form.send({ method: 'DELETE', path: `/teams/${team.id}` }, 'Team deleted');
+
   return (
-    <FormDialog title={team.id ? 'Rename the team' : 'Add a team'} form={form}>
+    <FormDialog title={team.id ? 'Edit the team' : 'Add a team'} form={form}>
       <TextField autoFocus label="Team name" {...form.text('name')} />
+      {team.people === 0 && (
+        <Button
+          small
+          variant="destructive"
+          title="Delete this empty team"
+          disabled={form.busy}
+          onPress={remove}
+        />
+      )}
     </FormDialog>
   );
 }

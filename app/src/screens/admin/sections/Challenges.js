@@ -22,7 +22,7 @@ const EMPTY = {
 
 export default function Challenges({ title }) {
   const navigation = useNavigation();
-  const list = useAdminList('/challenges');
+  const list = useAdminList('/challenges?filter=organised');
   return (
     <>
       <SectionHeading title={title} about="Open one to see its leaderboard or edit it.">

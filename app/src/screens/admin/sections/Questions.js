@@ -13,8 +13,12 @@ const DAYS_AT_A_TIME = 14;
 const COLUMNS = [
   { title: 'Day', cell: (question) => formatDay(question.date) },
   { title: 'Question', flex: 4, cell: (question) => question.text },
-  { title: 'Answer', flex: 1.1, cell: (question) => KIND_NAMES[question.kind] },
-  { title: 'Source', cell: (question) => (question.builtIn ? 'Built in' : 'Yours') },
+  { title: 'Answer', flex: 1.1, cell: (question) => KIND_NAMES[question.kind], brief: () => null },
+  {
+    title: 'Source',
+    cell: (question) => (question.builtIn ? 'Built in' : 'Yours'),
+    brief: (question) => !question.builtIn && 'Yours',
+  },
 ];
 
 export default function Questions({ title }) {
