@@ -1,6 +1,7 @@
 // Teams, and finding people and teams.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addChallenge, FINAL_AT } from '../testing/challenges.js';
 import { serverFor } from '../testing/testServer.js';
 
 test('team names are unique whatever their case, and a team can be renamed', async (t) => {
@@ -64,4 +65,35 @@ test("an admin's list says nothing of what people have logged or earned", async 
   await person.log();
   await person.patch('/me', { healthSync: true, timezone: 'Asia/Tokyo' });
   assert.deepEqual(await admin.get('/users'), before);
+});
+
+test('a team can be deleted once it has no active people and its challenges are final', async (t) => {
+  const { admin, addPerson, addTeam, clock } = await serverFor(t);
+  const [design, sales] = [await addTeam('Design'), await addTeam('Sales')];
+  const member = await addPerson({ teamId: design.id });
+  const challenge = await addChallenge(admin);
+  await challenge.join(member);
+  await addChallenge(admin, { title: 'Sales sprint', scope: 'team', teamId: sales.id });
+  const remove = async (team) => (await admin.try.delete(`/teams/${team.id}`)).body.message;
+
+  assert.match(await remove(design), /Move its people/);
+  assert.match(await remove(sales), /"Sales sprint"/);
+  clock.set(FINAL_AT);
+  await admin.patch(`/users/${member.id}`, { active: false });
+  await Promise.all([design, sales].map(({ id }) => admin.delete(`/teams/${id}`)));
+
+  assert.deepEqual((await admin.get('/teams')).items, []);
+  assert.equal((await challenge.board(admin)).total, 1);
+  assert.equal((await challenge.board(admin, { view: 'team' })).items[0].name, 'Design');
+});
+
+test('a team stays while someone who has moved on still counts for it', async (t) => {
+  const { admin, addPerson, addTeam, clock } = await serverFor(t);
+  const team = await addTeam('Design');
+  const member = await addPerson({ teamId: team.id });
+  await (await addChallenge(admin)).join(member);
+  clock.advance(1000);
+  await admin.patch(`/users/${member.id}`, { teamId: null });
+
+  assert.equal((await admin.try.delete(`/teams/${team.id}`)).body.code, 'in_use');
 });

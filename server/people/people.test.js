@@ -1,6 +1,7 @@
 // Adding, editing and deactivating people.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addChallenge, addWalker } from '../testing/challenges.js';
 import { serverFor } from '../testing/testServer.js';
 
 const refusalOf = ({ status, body }) => [status, body.code];
@@ -162,4 +163,17 @@ test('a change of team is recorded with its time, and saving the same team again
       [3000, null],
     ],
   );
+});
+
+test('a running leaderboard follows a new name and drops someone who is deactivated', async (t) => {
+  const server = await serverFor(t);
+  const challenge = await addChallenge(server.admin);
+  const [staying, leaving] = [await addWalker(server, challenge, 10), await addWalker(server, challenge, 20)];
+  const names = async () => (await challenge.board(server.admin)).items.map(({ name }) => name);
+  assert.equal((await names()).length, 2);
+
+  await server.admin.patch(`/users/${staying.id}`, { displayName: 'New Name' });
+  await server.admin.patch(`/users/${leaving.id}`, { active: false });
+
+  assert.deepEqual(await names(), ['New Name']);
 });

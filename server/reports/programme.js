@@ -1,15 +1,12 @@
 // The programme report. Figures by team are worked out once, when a month is final, and then stored:
 // two versions of one month, from before and after a move or a late upload, could be subtracted.
 import { sql } from 'kysely';
-import { addDays, monthOf } from '#rules/days';
+import { addDays, firstDayOf, monthAfter, monthOf } from '#rules/days';
 import { findOrganisation } from '../organisation/organisation.js';
 import { dayIn, startOfDayIn } from '../time.js';
 import { isLargeEnough, showableRows, sumOf } from './groups.js';
 
 const DAYS_FOR_LATE_UPLOADS = 3;
-
-const firstDayOf = (month) => `${month}-01`;
-const monthAfter = (month) => monthOf(addDays(firstDayOf(month), 31));
 
 // Everyone who had an account during the month, by the team that they were in at its end.
 function groupsIn({ db, me }, month) {
