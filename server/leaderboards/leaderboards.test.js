@@ -117,6 +117,8 @@ test('search ignores case, accents and word order, and keeps true ranks', async 
     ],
   );
   assert.deepEqual(places(await board({ search: '%' })), ['1 Ben 100%']);
+  await walker('Benedicte', 90);
+  assert.deepEqual(places(await board({ search: 'ben' })), ['1 Benedicte', '2 Ben 100%']);
 });
 
 test('a large board pages through everyone once, and shows a writer their own write', async (t) => {
@@ -131,11 +133,14 @@ test('a large board pages through everyone once, and shows a writer their own wr
     await me.log({ minutes: 25 });
     assert.equal((await challenge.board(me)).me.progress, progress);
   }
-  const rows = [];
-  for (let cursor = ''; cursor !== null;) {
-    const { items, next } = await board({ limit: 200, cursor });
-    rows.push(...items);
-    cursor = next;
+  async function everyPage(search, cursor = '') {
+    const { items, next } = await board({ limit: 100, search, cursor });
+    return next ? [...items, ...(await everyPage(search, next))] : items;
+  }
+  const rows = await everyPage('');
+  for (const search of ['1', '24', 'owd 77', 'nobody']) {
+    const named = rows.filter(({ name }) => search.split(' ').every((word) => name.includes(word)));
+    assert.deepEqual(await everyPage(search), named);
   }
   assert.deepEqual([rows.length, new Set(rows.map(({ id }) => id)).size], [2501, 2501]);
   const position = rows.findIndex(({ id }) => id === me.id);

@@ -1,25 +1,22 @@
 // One challenge's people and teams in rank order, kept in order as single people change.
 import { byScore, gapBetween, rankTeams } from '#rules/challenges/ranking';
 import { nameKeyOf } from '../account/enrol.js';
+import { indexNames } from './nameIndex.js';
+import { positionIn } from './sorted.js';
+
+// With more matches than this, walking the board from the top fills a page sooner.
+const LONGEST_SHORTLIST = 300;
 
 const byText = (a, b) => (a < b ? -1 : Number(a > b));
 const byName = (a, b) => byText(a.nameKey, b.nameKey) || byText(a.id, b.id);
 const byPlace = (a, b) => byScore(a, b) || byName(a, b);
 
-// The first position whose item is not ahead of `item`.
-function positionIn(sorted, item, compare) {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compare(sorted[middle], item) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function countIn({ team, progress, activeDays }, sign) {
+function countIn(entry, sign) {
+  const { team, progress, activeDays } = entry;
   if (!team) return;
-  team.members += sign;
+  if (sign > 0) team.people.add(entry);
+  else team.people.delete(entry);
+  team.members = team.people.size;
   team.progressSum += sign * progress;
   team.activeDaysSum += sign * activeDays;
 }
@@ -39,6 +36,7 @@ export class Ranking {
   #teams = new Map();
   #order = [];
   #teamView = null;
+  #idsWith = null;
 
   // Takes lists of people, each `{ id, name, nameKey, teamId, teamName, progress, activeDays }`.
   static async of(batches) {
@@ -59,6 +57,7 @@ export class Ranking {
         id,
         name,
         nameKey: nameKeyOf(name),
+        people: new Set(),
         members: 0,
         progressSum: 0,
         activeDaysSum: 0,
@@ -75,20 +74,36 @@ export class Ranking {
     return entry;
   }
 
-  remove(id) {
-    const entry = this.#people.get(id);
-    if (!entry) return;
-    this.#order.splice(positionIn(this.#order, entry, byPlace), 1);
-    this.#people.delete(id);
-    countIn(entry, -1);
+  // `people` are those of `ids` who are on the board, as they now are.
+  replace(ids, people) {
+    if (people.some(({ id }) => !this.#people.has(id))) this.#idsWith = null;
     this.#teamView = null;
+    for (const entry of this.#entriesOf([...ids])) {
+      this.#order.splice(positionIn(this.#order, entry, byPlace), 1);
+      this.#people.delete(entry.id);
+      countIn(entry, -1);
+    }
+    for (const person of people) {
+      const entry = this.#enter(person);
+      this.#order.splice(positionIn(this.#order, entry, byPlace), 0, entry);
+    }
   }
 
-  add(person) {
-    const entry = this.#enter(person);
-    this.#order.splice(positionIn(this.#order, entry, byPlace), 0, entry);
-    this.#teamView = null;
-  }
+  #entriesOf = (ids) => ids.map((id) => this.#people.get(id)).filter(Boolean);
+
+  // A few people who include everyone in the team with those words in their name, or null if there are many.
+  #shortlist = (words, teamId) => {
+    if (teamId) {
+      const people = this.#teams.get(teamId)?.people ?? new Set();
+      if (people.size <= LONGEST_SHORTLIST) return [...people];
+    }
+    for (const word of words) {
+      this.#idsWith ??= indexNames(this.#order);
+      const ids = this.#idsWith(word, LONGEST_SHORTLIST);
+      if (ids) return this.#entriesOf(ids);
+    }
+    return null;
+  };
 
   #personRow = (entry) => ({
     rank: positionIn(this.#order, entry, byScore) + 1,
@@ -103,6 +118,7 @@ export class Ranking {
   individual = {
     entries: () => this.#order,
     rowOf: this.#personRow,
+    shortlist: this.#shortlist,
     positionOf: (person) => {
       const entry = this.#people.get(person.id);
       return entry ? positionIn(this.#order, entry, byPlace) : -1;

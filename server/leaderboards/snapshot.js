@@ -11,8 +11,8 @@ export const LONGEST_LAG_MS = 150;
 export class Snapshot {
   challenge;
   ranking;
-  // What has been worked out from the ranking as it now is.
-  cached = new Map();
+  // By view, for the ranking as it now is.
+  firstPages = new Map();
 
   #server;
   // The people who changed, oldest first, each until their change has been read.
@@ -73,10 +73,9 @@ export class Snapshot {
     const changes = new Map(this.#unread);
     const people = await someOn(db, this.challenge, [...changes.keys()]);
     for (const [userId, change] of changes) {
-      this.ranking.remove(userId);
       if (this.#unread.get(userId) === change) this.#unread.delete(userId);
     }
-    people.forEach((person) => this.ranking.add(person));
-    this.cached.clear();
+    this.ranking.replace(changes.keys(), people);
+    this.firstPages.clear();
   }
 }
