@@ -1,6 +1,6 @@
 // The console's side of the phone's web view, with the test in the phone's place.
-import { button } from './support/console.js';
 import { expect, expectAccessible, signIn, test } from './support/index.js';
+import { button } from './support/logging.js';
 
 async function openInWebView(page, getTicket) {
   const messages = [];
@@ -13,7 +13,7 @@ async function openInWebView(page, getTicket) {
   await page.addInitScript(
     () => (window.ReactNativeWebView = { postMessage: (data) => void window.toPhone(data) }),
   );
-  await page.goto('/app/console');
+  await page.goto('/app/admin');
   return messages;
 }
 
@@ -54,9 +54,4 @@ test('a ticket that has been used is reported to the phone', async ({ page, serv
   await server.stranger.post('/auth/redeem', { ticket });
   const messages = await openInWebView(page, () => ticket);
   await expect.poll(() => messages.at(-1)).toMatchObject({ type: 'failed' });
-});
-
-test('in an ordinary browser the address leads to sign-in', async ({ page }) => {
-  await page.goto('/app/console');
-  await expect(page.getByRole('textbox', { name: 'Work email' })).toBeVisible();
 });

@@ -2,8 +2,9 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '#rules/days';
 import { settableClock } from '../server/time.js';
-import { button, chooseFile, DESKTOP, field } from './support/console.js';
+import { chooseFile, DESKTOP, field } from './support/console.js';
 import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
+import { button } from './support/logging.js';
 
 test.use({ viewport: DESKTOP });
 

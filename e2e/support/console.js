@@ -1,14 +1,12 @@
 // Steps that the admin console's tests share.
 export const DESKTOP = { width: 1280, height: 800 };
 
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 export async function chooseFile(page, buffer) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, /^Choose (a|another) file$/).click(),
+    page.getByRole('button', { name: /^Choose (a|another) file$/ }).click(),
   ]);
   await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
 }

@@ -71,7 +71,7 @@ export default function AdminScreen({ navigation }) {
       <WebView
         ref={webView}
         incognito
-        source={{ uri: `${serverUrl()}/app/console` }}
+        source={{ uri: `${serverUrl()}/app/admin` }}
         // The library opens addresses outside this list in the browser, so all pass it and are refused next.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url }) => isOurs(url)}

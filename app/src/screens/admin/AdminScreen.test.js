@@ -28,7 +28,7 @@ async function ticketForPage() {
 
 test("the page gets a ticket that works once, and its sign-in ends with the phone's", async () => {
   const server = await openConsole();
-  expect(webPage.address()).toBe(`${server.url}/app/console`);
+  expect(webPage.address()).toBe(`${server.url}/app/admin`);
 
   const ticket = await ticketForPage();
   const inWebView = server.callerWith((await server.stranger.post('/auth/redeem', { ticket })).token);
@@ -49,7 +49,7 @@ test('other sites are not loaded, opened or given a ticket', async () => {
   }
   expect(canOpenURL).not.toHaveBeenCalled();
 
-  await say({ type: 'ticket' }, 'https://example.org/app/console');
+  await say({ type: 'ticket' }, 'https://example.org/app/admin');
   await ticketForPage();
   expect(webPage.window.receiveConsoleTicket).toHaveBeenCalledTimes(1);
 });

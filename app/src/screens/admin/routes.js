@@ -1,5 +1,4 @@
-// The admin console's screens.
+// The admin console.
 export default [
   { name: 'Admin', path: 'admin/:section?', roles: ['admin'], load: () => import('./AdminScreen') },
-  { name: 'ConsoleSignIn', path: 'console', public: true, load: () => import('./ConsoleSignInScreen') },
 ];
