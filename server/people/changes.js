@@ -4,6 +4,7 @@ import { addPeople, nameKeyOf, recordTeamMoves } from '../account/enrol.js';
 import { endSessions } from '../auth/sessions.js';
 import { found, refuseProblems } from '../errors.js';
 import { lockStanding } from '../ledger/standings.js';
+import { rejectPendingRedemptions } from '../rewards/redemptions.js';
 import { findPerson } from './directory.js';
 import { announceChange, lockStaff, requireAnAdmin } from './guards.js';
 import { findTeam } from './teams.js';
@@ -101,6 +102,7 @@ export async function editPerson(context) {
     await recordTeamMoves(db, [{ userId: person.id, movedAt: now, teamId: changes.teamId }]);
   // A code mailed to the old address must not open the account.
   if (changes.email || changes.active === false) await endSessions(context, person.id);
+  if (changes.active === false) await rejectPendingRedemptions(context, person.id);
   announceChange(context);
   return findPerson(context, person.id);
 }

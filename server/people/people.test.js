@@ -177,3 +177,19 @@ test('a running leaderboard follows a new name and drops someone who is deactiva
 
   assert.deepEqual(await names(), ['New Name']);
 });
+
+test('deactivating rejects pending redemptions and returns their stock, but leaves approved ones', async (t) => {
+  const { admin, addPerson } = await serverFor(t);
+  const person = await addPerson();
+  await person.log();
+  const { id: rewardId } = await admin.post('/rewards', { title: 'Coffee', cost: 2, stock: 5 });
+  const approved = await person.post('/redemptions', { rewardId });
+  await admin.patch(`/redemptions/${approved.id}`, { status: 'approved' });
+  await person.post('/redemptions', { rewardId });
+
+  await admin.patch(`/users/${person.id}`, { active: false });
+
+  const { items } = await admin.get('/redemptions?all=true');
+  assert.deepEqual(items.map(({ status }) => status).sort(), ['approved', 'rejected']);
+  assert.equal((await admin.get('/rewards')).items[0].stock, 4);
+});
