@@ -13,6 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_BYTES = 32 * 1024;
 const ROWS_ABOVE_HEADINGS = 30;
 const LONGEST_ROW_BYTES = 64 * 1024;
+// Excel may pad a file with empty cells to the edge of its sheet, but no further.
+const SHEET = { rows: 1_048_576, columns: 16_384 };
 const SAVE_AS = 'In Excel, choose Save As, then "CSV UTF-8".';
 const TOO_MANY_ROWS = `A staff file can have up to ${LIMITS.staffFileRows.toLocaleString('en')} rows. Split it in two.`;
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -24,6 +26,7 @@ const CSV_OPTIONS = {
   trim: true,
   skip_empty_lines: true,
   max_record_size: LONGEST_ROW_BYTES,
+  ignore_last_delimiters: SHEET.columns,
   info: true,
 };
 
@@ -88,6 +91,7 @@ async function readRows(bytes, layout) {
   const records = Readable.from(slicesOf(bytes)).pipe(parse({ ...CSV_OPTIONS, delimiter: layout.delimiter }));
   for await (const { record, info } of records) {
     const row = rowNumber(info);
+    if (row > SHEET.rows) throw refusal('too_large', TOO_MANY_ROWS);
     if (row <= layout.row || record.every((cell) => !cell.trim()) || repeatsHeadings(record, layout))
       continue;
     if (rows.length === LIMITS.staffFileRows) throw refusal('too_large', TOO_MANY_ROWS);
@@ -108,8 +112,9 @@ export async function readStaffFile(bytes) {
     };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    const cause = error.code === 'CSV_MAX_RECORD_SIZE' ? 'is too long. Look in it for' : 'has';
     throw unreadable(
-      `Row ${rowNumber(error) + 1} has a quote mark (") that is out of place or never closed. Fix it or remove it.`,
+      `Row ${rowNumber(error) + 1} ${cause} a quote mark (") that is out of place or never closed.`,
     );
   }
 }

@@ -115,6 +115,7 @@ const REFUSED = {
     'email,name\na@example.com,Ada\nb@example.com,"Ben\nc@example.com,Cy',
     /Row 3 .* quote mark/,
   ],
+  'a row of endless separators': [`email\n${','.repeat(200_000)}`, /Row 2 is too long/],
   'more than 100,000 rows': [`email\n${'x\n'.repeat(100_001)}`, /up to 100,000 rows/],
 };
 for (const [kind, [file, message]] of Object.entries(REFUSED)) {

@@ -16,18 +16,26 @@ const METRIC_HINTS = {
   activeMinutes: 'Minutes of Body activity.',
   activities: 'Everything logged, apart from answers to the daily question.',
 };
+const MONTHS_OFFERED = 2;
 
 function shareHint(target, people) {
   if (!(target > 0)) return `For all ${plural(people, 'person', 'people')} together.`;
   return `About ${formatNumber(Math.ceil(target / people))} each for ${plural(people, 'person', 'people')}.`;
 }
 
-export default function GoalForm({ goal, organisation, onClose }) {
-  const thisMonth = monthOf(organisation.today);
-  const comingMonths = [thisMonth, monthAfter(thisMonth)];
+function monthsWithoutGoal(from, goals) {
+  const free = [];
+  for (let month = from; free.length < MONTHS_OFFERED; month = monthAfter(month)) {
+    if (!goals.some((goal) => goal.month === month)) free.push(month);
+  }
+  return free;
+}
+
+export default function GoalForm({ goal, goals, organisation, onClose }) {
+  const comingMonths = monthsWithoutGoal(monthOf(organisation.today), goals);
   const form = useRecordForm({
     initial: {
-      month: goal.month ?? thisMonth,
+      month: goal.month ?? comingMonths[0],
       metric: goal.metric ?? 'activeMinutes',
       target: String(goal.target ?? ''),
     },

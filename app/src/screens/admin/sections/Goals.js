@@ -33,13 +33,18 @@ export default function Goals({ title }) {
           small
           icon={Plus}
           title="Set a goal"
-          disabled={!organisation}
+          disabled={!organisation || !list.data}
           onPress={() => setEditing({})}
         />
       </SectionHeading>
       <PagedRecords label={title} list={list} columns={COLUMNS} empty={EMPTY} onOpen={setEditing} />
       {editing && organisation && (
-        <GoalForm goal={editing} organisation={organisation} onClose={() => setEditing(null)} />
+        <GoalForm
+          goal={editing}
+          goals={list.items}
+          organisation={organisation}
+          onClose={() => setEditing(null)}
+        />
       )}
     </>
   );
