@@ -4,13 +4,23 @@ import { createMailer } from '../mail/mailer.js';
 import { systemClock } from '../time.js';
 
 const SHUTDOWN_MS = 10_000;
+const IDLE_SWEEP_MS = 50;
 
 export async function listen({ database, settings, host, port }) {
+  // Unheard, a log line that a full disk refuses would end the process.
+  process.stderr.on('error', () => {});
   const mailer = createMailer(settings);
   const app = await buildServer({ database, settings, mailer, clock: systemClock });
 
+  function cutOff() {
+    console.error(`Closing the connections that are still busy after ${SHUTDOWN_MS / 1000} seconds.`);
+    app.server.closeAllConnections();
+  }
+
   async function stop() {
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_MS).unref();
+    // A connection that is busy now would otherwise be kept alive after its reply.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    setTimeout(cutOff, SHUTDOWN_MS).unref();
     await app.close();
     await database.close();
     mailer.close();

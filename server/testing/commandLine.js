@@ -15,9 +15,10 @@ export function folderFor(test) {
   return folder;
 }
 
-function start(args, env) {
+function start(args, env, launcher = []) {
+  const [command, ...rest] = [...launcher, process.execPath, PROGRAM, ...args];
   // The developer's own database and mail server must never be reached.
-  const child = spawn(process.execPath, [PROGRAM, ...args], {
+  const child = spawn(command, rest, {
     env: { ...process.env, DATABASE_URL: '', SMTP_URL: '', ...env },
   });
   const running = { child, output: '', exited: once(child, 'close').then(([code]) => code) };
@@ -31,8 +32,9 @@ export async function wellbeing(args, env) {
 }
 
 // Resolves when the command prints its address. `stop()` gives its exit code.
-export async function serving(args, env) {
-  const running = start([...args, ...(args.includes('--port') ? [] : ['--port', '0'])], env);
+// A `launcher` is a command that prepares something and then becomes the server.
+export async function serving(args, env, launcher) {
+  const running = start([...args, ...(args.includes('--port') ? [] : ['--port', '0'])], env, launcher);
   const url = await new Promise((resolve, reject) => {
     running.child.stdout.on('data', () => {
       const [address] = /http:\/\/\S+(?=\n)/.exec(running.output) ?? [];
