@@ -1,2 +1,2 @@
-// TO FILL (rewards)
-export default [];
+// The badges screen.
+export default [{ name: 'Badges', path: 'badges', load: () => import('./BadgesScreen') }];

@@ -1,2 +1,2 @@
-// TO FILL (rewards)
-export default [];
+// The rewards screen.
+export default [{ name: 'Rewards', path: 'rewards', load: () => import('./RewardsScreen') }];

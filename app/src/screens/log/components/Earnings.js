@@ -6,10 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import FinishEmblem from '../../../components/FinishEmblem';
 import Grid from '../../../components/Grid';
 import Heading from '../../../components/Heading';
-import { Award, CloudOff } from '../../../components/icons';
+import { CloudOff } from '../../../components/icons';
 import Notice from '../../../components/Notice';
-import Row from '../../../components/Row';
-import Section from '../../../components/Section';
 import StatTile from '../../../components/StatTile';
 import { iconOf } from '../../../data/activityIcons';
 import { amountOf, joinFacts, paceOf } from '../../../data/activityText';
@@ -19,6 +17,7 @@ import { useMe } from '../../../hooks/useMe';
 import { usePendingXp } from '../../../hooks/usePendingXp';
 import { useUnits } from '../../../hooks/useUnits';
 import { space } from '../../../theme';
+import UnlockedBadges from '../../badges/components/UnlockedBadges';
 import ChallengeEffects from '../../challenges/components/ChallengeEffects';
 import LevelCard from '../../home/components/LevelCard';
 import { gainOf } from '../entryForm';
@@ -93,13 +92,7 @@ export default function Earnings({ activity, reply, isDelayed }) {
         />
       )}
       {me && <LevelCard me={me} />}
-      {reply?.badges.length > 0 && (
-        <Section title={reply.badges.length === 1 ? 'Badge unlocked' : 'Badges unlocked'}>
-          {reply.badges.map((badge) => (
-            <Row key={badge.id} icon={Award} tone="warning" title={badge.name} hint={badge.description} />
-          ))}
-        </Section>
-      )}
+      <UnlockedBadges badges={reply?.badges} />
       {reply && <ChallengeEffects effects={reply.challenges} />}
     </>
   );
