@@ -1,0 +1,33 @@
+// The people whose progress makes up one team's, with their places on the whole board.
+import EmptyState from '../../components/EmptyState';
+import Heading from '../../components/Heading';
+import { Users } from '../../components/icons';
+import Screen from '../../components/Screen';
+import RankingRules from './components/RankingRules';
+import RankList from './components/RankList';
+import { useLeaderboard } from './hooks/useLeaderboard';
+
+export default function TeamMembersScreen({ route }) {
+  const { id, teamId } = route.params;
+  const query = useLeaderboard(id, 'individual', { teamId });
+  return (
+    <Screen title="Team members" scroll={false} action={<RankingRules />}>
+      <RankList
+        query={query}
+        lead={
+          <Heading
+            title={query.items[0]?.teamName}
+            subtitle="The team's progress is the average of these. Places are among everyone."
+          />
+        }
+        empty={
+          <EmptyState
+            icon={Users}
+            title="Nobody here yet"
+            message="The team appears once someone in it joins."
+          />
+        }
+      />
+    </Screen>
+  );
+}

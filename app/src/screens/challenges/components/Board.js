@@ -1,0 +1,106 @@
+// One view of a challenge's leaderboard: from the top, around the person, or narrowed by a search.
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@wellbeing/rules/limits';
+import { useRef, useState } from 'react';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Heading from '../../../components/Heading';
+import { ChevronUp, Search, Trophy } from '../../../components/icons';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import { plural } from '../../../data/format';
+import { useSettledText } from '../../../hooks/useSettledText';
+import { useLeaderboard } from '../hooks/useLeaderboard';
+import { peopleText } from '../ranks';
+import BoardStatus from './BoardStatus';
+import OwnPlace from './OwnPlace';
+import PhaseNotice from './PhaseNotice';
+import Podium, { hasPodium, PODIUM_PLACES } from './Podium';
+import RankingRules from './RankingRules';
+import RankList from './RankList';
+
+// Few enough to fit on a small phone with the person in the middle.
+const NEIGHBOURS = { around: 'me', limit: 7 };
+
+export default function Board({ challenge, view, viewSwitch }) {
+  const navigation = useNavigation();
+  const list = useRef(null);
+  const [typed, setTyped] = useState('');
+  const [isNearby, setNearby] = useState(false);
+  const search = useSettledText(typed);
+  const { id, title, phase } = challenge;
+  const query = useLeaderboard(id, view, isNearby ? NEIGHBOURS : search ? { search } : {});
+  const { items, me, total } = query;
+
+  const isTeams = view === 'team';
+  const openTeam = isTeams
+    ? (team) => navigation.navigate('TeamMembers', { id, teamId: team.id })
+    : undefined;
+  // While the next rows are on their way, those shown may be from anywhere on the board.
+  const showsPodium = !isNearby && !search && !query.isPlaceholderData && hasPodium(items);
+
+  function showNearby(next) {
+    setNearby(next);
+    setTyped('');
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const header = (
+    <>
+      <Heading
+        title={title}
+        subtitle={total > 0 && (isTeams ? plural(total, 'team') : peopleText(total))}
+        action={<BoardStatus phase={phase} query={query} />}
+      />
+      <PhaseNotice challenge={challenge} />
+      {viewSwitch}
+      {isNearby ? (
+        <Button
+          small
+          variant="secondary"
+          icon={ChevronUp}
+          title="Show from the top"
+          onPress={() => showNearby(false)}
+        />
+      ) : (
+        <SearchField
+          label={isTeams ? 'Search teams' : 'Search by name'}
+          maxLength={LIMITS.nameCharacters}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+    </>
+  );
+  const empty = search ? (
+    <EmptyState
+      icon={Search}
+      title={`No match for “${search}”`}
+      message="Try part of the name. People taking part privately aren't listed."
+    />
+  ) : (
+    <EmptyState
+      icon={Trophy}
+      title={isTeams ? 'No teams here yet' : 'Nobody here yet'}
+      message="The board fills as people join."
+    />
+  );
+  const ownPlace = (
+    <OwnPlace challenge={challenge} view={view} row={me} isNearby={isNearby} onNearby={showNearby} />
+  );
+
+  return (
+    <Screen title="Leaderboard" scroll={false} action={<RankingRules />} footer={query.data && ownPlace}>
+      <RankList
+        ref={list}
+        query={query}
+        rows={showsPodium ? items.slice(PODIUM_PLACES) : items}
+        header={header}
+        lead={showsPodium && <Podium rows={items} ownId={me?.id} onOpen={openTeam} />}
+        empty={empty}
+        onRequest={isNearby}
+        onOpen={openTeam}
+      />
+    </Screen>
+  );
+}

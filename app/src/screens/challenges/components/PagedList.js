@@ -1,0 +1,59 @@
+// A screen's long list, fetched a page at a time, under a header and the query's loading, offline or error state.
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
+import QueryState from '../../../components/QueryState';
+import Scroller from '../../../components/Scroller';
+import { layout, space } from '../../../theme';
+
+// Rows change places on a live board, and following one would make the list jump.
+const STAY_PUT = { disabled: true };
+
+const idOf = ({ id }) => id;
+
+// `lead` sits between the state and the rows. With `onRequest`, further pages wait to be asked for.
+export default function PagedList({ query, rows = query.items, header, lead, empty, onRequest, ...list }) {
+  const [isPulled, setPulled] = useState(false);
+  const isRefused = query.error?.refused;
+
+  function pull() {
+    setPulled(true);
+    query.refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <FlashList
+      data={isRefused ? [] : rows}
+      keyExtractor={idOf}
+      renderScrollComponent={Scroller}
+      contentContainerStyle={layout.page}
+      maintainVisibleContentPosition={STAY_PUT}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <QueryState query={query}>{() => (query.items.length === 0 ? empty : lead)}</QueryState>
+        </View>
+      }
+      ListFooterComponent={
+        query.hasNextPage && !isRefused ? (
+          <Button
+            variant="plain"
+            title="Show more"
+            busy={query.isFetchingNextPage}
+            onPress={query.loadMore}
+          />
+        ) : null
+      }
+      onEndReached={onRequest ? undefined : query.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={isPulled}
+      onRefresh={pull}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg, paddingBottom: space.lg },
+});
