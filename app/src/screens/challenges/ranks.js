@@ -21,12 +21,12 @@ export function captionOf(row) {
   return joinFacts(peopleText(row.members), row.needs > 0 && `needs ${row.needs} more to be ranked`);
 }
 
-export const spokenRow = (row, isOwn) =>
+export const spokenRow = (row, isOwn, caption = captionOf(row)) =>
   [
     row.rank ? ordinal(row.rank) : 'Unranked',
     row.name,
     isOwn && (isTeam(row) ? 'your team' : 'you'),
-    captionOf(row),
+    caption,
     `${row.progress}%`,
     activeDaysText(row.activeDays),
   ]

@@ -9,9 +9,13 @@ import Pill from '../../../components/Pill';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { joinFacts } from '../../../data/activityText';
-import { formatDayRange } from '../../../data/format';
+import { formatDayRange, plural } from '../../../data/format';
 import { layout } from '../../../theme';
 import { audienceOf, PACE_PILLS, partsOf, timingOf } from '../wording';
+
+function whatIsLeft([first, ...others]) {
+  return others.length > 0 ? `${first.text}, and ${plural(others.length, 'other part')}` : first?.text;
+}
 
 export default function ChallengeCard({ challenge, style }) {
   const navigation = useNavigation();
@@ -19,7 +23,7 @@ export default function ChallengeCard({ challenge, style }) {
   const parts = partsOf(challenge);
   const { icon, tone } = parts.length > 2 ? { icon: Trophy, tone: 'brand' } : parts[0];
   const pace = PACE_PILLS[mine?.pace];
-  const nextStep = phase === 'running' && mine?.left[0]?.text;
+  const nextStep = phase === 'running' && mine && whatIsLeft(mine.left);
 
   return (
     <Card style={style} onPress={() => navigation.navigate('ChallengeDetail', { id })}>

@@ -2,19 +2,18 @@
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
-import Gradient from '../../../components/Gradient';
 import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import { colors, gradients, layout, radius, space, tones } from '../../../theme';
+import { colors, layout, radius, space, tones } from '../../../theme';
 import { Crown } from '../icons';
-import { activeDaysText, captionOf, isTeam, ordinal, spokenRow } from '../ranks';
+import { activeDaysText, captionOf, isTeam, ordinal } from '../ranks';
+import RankFrame from './RankFrame';
 
 export const PODIUM_PLACES = 3;
 
 const STEPS = {
-  1: { height: 104, colors: gradients.gold },
-  2: { height: 86, colors: [colors.disabled, colors.track] },
-  3: { height: 72, colors: [tones.body.bright[0], tones.body.tint] },
+  1: { height: 104, hue: colors.star, tint: tones.warning.tint },
+  2: { height: 86, hue: colors.disabled, tint: tones.neutral.tint },
+  3: { height: 72, hue: tones.body.bright[0], tint: tones.body.tint },
 };
 // First in the middle, while a screen reader still hears them in rank order.
 const SHIFTS = ['33.333%', '-33.333%', 0];
@@ -24,20 +23,18 @@ export const hasPodium = (rows) =>
   rows.length >= PODIUM_PLACES && rows.slice(0, PODIUM_PLACES).every((row) => row.rank && row.progress > 0);
 
 export default function Podium({ rows, ownId, onOpen }) {
-  const Place = onOpen ? Touchable : View;
   const [third, fourth] = rows.slice(PODIUM_PLACES - 1);
 
   function renderPlace(row, index) {
     const step = STEPS[row.rank];
     const isOwn = row.id === ownId;
     return (
-      <Place
+      <RankFrame
         key={row.id}
-        accessible
-        role={onOpen ? 'button' : 'group'}
-        aria-label={spokenRow(row, isOwn)}
+        row={row}
+        isOwn={isOwn}
+        onPress={onOpen && (() => onOpen(row))}
         style={[styles.place, { left: SHIFTS[index] }]}
-        {...(onOpen && { onPress: () => onOpen(row) })}
       >
         {row.rank === 1 && <Crown size={20} color={tones.warning.ink} fill={colors.star} />}
         <Avatar name={row.name} size={row.rank === 1 ? 52 : 44} tone={isOwn ? 'spirit' : 'brand'} />
@@ -49,7 +46,12 @@ export default function Podium({ rows, ownId, onOpen }) {
             {captionOf(row)}
           </Text>
         </View>
-        <Gradient colors={step.colors} direction="down" style={[styles.step, { minHeight: step.height }]}>
+        <View
+          style={[
+            styles.step,
+            { minHeight: step.height, borderTopColor: step.hue, backgroundColor: step.tint },
+          ]}
+        >
           <Text variant="caption" weight="700" color={colors.text}>
             {ordinal(row.rank)}
           </Text>
@@ -59,8 +61,8 @@ export default function Podium({ rows, ownId, onOpen }) {
           <Text variant="tiny" align="center" color={colors.text}>
             {activeDaysText(row.activeDays)}
           </Text>
-        </Gradient>
-      </Place>
+        </View>
+      </RankFrame>
     );
   }
 
@@ -80,5 +82,11 @@ const styles = StyleSheet.create({
   card: { padding: space.md, paddingTop: space.lg },
   places: { flexDirection: 'row', alignItems: 'flex-end' },
   place: { ...layout.grow, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
-  step: { ...layout.centred, alignSelf: 'stretch', padding: space.xs, borderRadius: radius.field },
+  step: {
+    ...layout.centred,
+    alignSelf: 'stretch',
+    padding: space.xs,
+    borderTopWidth: 4,
+    borderRadius: radius.notice,
+  },
 });

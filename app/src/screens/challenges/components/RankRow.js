@@ -1,23 +1,22 @@
 // One person or team on a leaderboard, with both of the numbers that rank it.
 import { StyleSheet, View } from 'react-native';
 import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
 import { formatNumber } from '../../../data/format';
 import { colors, layout, radius, space, tones } from '../../../theme';
-import { activeDaysText, captionOf, isTeam, spokenRow } from '../ranks';
+import { activeDaysText, captionOf, isTeam } from '../ranks';
+import RankFrame from './RankFrame';
 
 const MEDALS = { 1: tones.warning, 2: tones.neutral, 3: tones.body };
 
 export default function RankRow({ row, isOwn, caption = captionOf(row), onPress, style }) {
   const medal = row.progress > 0 ? MEDALS[row.rank] : undefined;
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={spokenRow(row, isOwn)}
+    <RankFrame
+      row={row}
+      isOwn={isOwn}
+      caption={caption}
+      onPress={onPress}
       style={[styles.row, isOwn && styles.own, style]}
-      {...(onPress && { onPress })}
     >
       <View style={[styles.rank, { backgroundColor: medal?.tint }]}>
         <Text variant="label" color={medal?.ink}>
@@ -37,7 +36,7 @@ export default function RankRow({ row, isOwn, caption = captionOf(row), onPress,
         </Text>
         <Text variant="tiny">{activeDaysText(row.activeDays)}</Text>
       </View>
-    </Container>
+    </RankFrame>
   );
 }
 
