@@ -13,7 +13,7 @@ export const ROLE_NAMES = { employee: 'Employee', manager: 'Manager', admin: 'Ad
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
 const ROLE_HINTS = {
   employee: 'Logs activity, joins challenges and redeems rewards.',
-  manager: 'Also runs team challenges and Thrive sessions.',
+  manager: 'Also sees team engagement, and runs team challenges and Thrive sessions.',
   admin: 'Also uses this console.',
 };
 

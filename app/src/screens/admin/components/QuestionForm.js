@@ -42,6 +42,7 @@ export default function QuestionForm({ question, onClose }) {
       <TextField
         autoFocus
         selectTextOnFocus
+        multiline
         label="Question"
         limit={QUESTION_CHARACTERS}
         {...form.text('text')}

@@ -44,7 +44,12 @@ export default function People({ title, open }) {
         <Button small variant="secondary" icon={Upload} title="Import" onPress={() => open('import')} />
       </SectionHeading>
       <Invitations />
-      <SearchField label="Search by name, email or team" value={search} onChangeText={setSearch} />
+      <SearchField
+        label="Search people"
+        placeholder="Name, email or team"
+        value={search}
+        onChangeText={setSearch}
+      />
       <ChipRow label="Status" options={FILTERS} value={status} onChange={setStatus} />
       {total > 0 && <Text role="status">{plural(total, 'person', 'people')}</Text>}
       <PagedRecords

@@ -15,8 +15,9 @@ const STATUSES = [
   { value: 'rejected', label: 'Rejected', empty: 'Requests that you turn down are listed here.' },
 ];
 const COLUMNS = [
-  { title: 'Person', flex: 1.5, cell: (redemption) => redemption.userName },
-  { title: 'Reward', flex: 2, cell: (redemption) => redemption.rewardTitle },
+  { title: 'Person', flex: 1.3, cell: (redemption) => redemption.userName },
+  { title: 'Email', flex: 2.2, cell: (redemption) => redemption.userEmail },
+  { title: 'Reward', flex: 1.6, cell: (redemption) => redemption.rewardTitle },
   { title: 'Cost', cell: (redemption) => plural(redemption.cost, 'point') },
   { title: 'Asked', cell: (redemption) => formatDay(redemption.createdAt) },
 ];
