@@ -1,2 +1,9 @@
-// TO FILL (reflect)
-export default [];
+// The team dashboard.
+export default [
+  {
+    name: 'Dashboard',
+    path: 'dashboard',
+    roles: ['manager', 'admin'],
+    load: () => import('./DashboardScreen'),
+  },
+];

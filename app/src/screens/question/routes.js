@@ -1,2 +1,4 @@
-// TO FILL (reflect)
-export default [];
+// The daily question with its comment; Home's card needs no screen.
+export default [
+  { name: 'Question', path: 'question', presentation: 'flow', load: () => import('./QuestionScreen') },
+];
