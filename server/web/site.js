@@ -7,7 +7,6 @@ import { NO_BUILD_PAGE } from './noBuildPage.js';
 
 const BASE = '/app/';
 const PAGE = 'index.html';
-const PUBLIC = { schema: { hide: true } };
 
 const FILE_NAME = /\.\w+$/;
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -57,10 +56,10 @@ export default async function site(app, { webRoot }) {
   const root = path.resolve(webRoot);
 
   for (const url of ['/', '/app']) {
-    app.get(url, PUBLIC, (request, reply) => reply.redirect(BASE));
+    app.get(url, (request, reply) => reply.redirect(BASE));
   }
 
-  app.get(`${BASE}*`, PUBLIC, (request, reply) => {
+  app.get(`${BASE}*`, (request, reply) => {
     // Any address but a file's is a screen of the app. A missing script must be a 404, never the page.
     const asked = request.params['*'];
     if (FILE_NAME.test(asked)) return reply.sendFile(asked, root);

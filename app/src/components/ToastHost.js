@@ -26,7 +26,7 @@ export default function ToastHost() {
     <View aria-live="polite" style={[styles.area, { bottom: bottom + ABOVE_BARS }]}>
       {current && (
         <View style={styles.toast}>
-          <Icon size={sizes.icon} color={tones[current.tone].bright[1]} />
+          <Icon size={sizes.icon} color={tones[current.tone].bright[1]} style={styles.icon} />
           <Text weight="500" color={colors.white} style={styles.message}>
             {current.message}
           </Text>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.text,
   },
+  icon: { flexShrink: 0 },
   message: { flexShrink: 1, maxWidth: sizes.dialog },
 });
