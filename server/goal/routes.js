@@ -1,7 +1,7 @@
 // The company goal: admins set one a month, and everyone follows it.
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { GOAL_METRICS, goalProblems } from '#rules/rewards';
+import { goalProblems } from '#rules/rewards';
 import { refuseProblems } from '../errors.js';
 import { page, pageQuery, readCursor, toPage } from '../http/paging.js';
 import { month } from '../http/shapes.js';
@@ -9,29 +9,17 @@ import { currentGoal, goal, goalProgress } from './progress.js';
 
 const monthParams = z.object({ month });
 
-const sumOf = (column) => (eb) =>
-  eb
-    .selectFrom('months')
-    .select(({ fn }) => fn.sum(column).as('sum'))
-    .whereRef('months.orgId', '=', 'goals.orgId')
-    .whereRef('months.month', '=', 'goals.month')
-    .as(column);
-
 async function listGoals({ db, me, query }) {
   const before = readCursor(query.cursor, month);
   const rows = await db
     .selectFrom('goals')
     .selectAll()
-    .select(Object.values(GOAL_METRICS).map(sumOf))
     .where('orgId', '=', me.orgId)
     .$if(Boolean(before), (select) => select.where('month', '<', before))
     .orderBy('month', 'desc')
     .limit(query.limit + 1)
     .execute();
-  return toPage(rows, query.limit, {
-    keyOf: (row) => row.month,
-    present: (row) => ({ ...row, total: row[GOAL_METRICS[row.metric]] ?? 0 }),
-  });
+  return toPage(rows, query.limit, { keyOf: (row) => row.month });
 }
 
 function setGoal({ db, me, params, body }) {
@@ -59,10 +47,10 @@ export default [
   {
     method: 'GET',
     url: '/goals',
-    summary: "Each month's goal and the company's total, latest first",
+    summary: "Each month's goal, latest first",
     access: ['admin'],
     query: z.object(pageQuery(12)),
-    response: page(goal.extend({ total: z.int() })),
+    response: page(goal),
     handler: listGoals,
   },
   {

@@ -5,9 +5,8 @@ import IconTile from '../../../components/IconTile';
 import Pill from '../../../components/Pill';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import { joinFacts } from '../../../data/activityText';
 import { formatDate, formatNumber } from '../../../data/format';
-import { layout, radius, space } from '../../../theme';
+import { radius, space } from '../../../theme';
 import { LOOKS } from '../looks';
 
 function distanceTo(next, reached) {
@@ -20,46 +19,29 @@ export default function LadderTile({ ladder, tiers, reached, isNew, onPress }) {
   const { name, icon, tone } = LOOKS[ladder];
   const best = tiers.findLast((badge) => badge.earnedAt);
   const next = tiers.find((badge) => !badge.earnedAt);
-  const rung = best ? `${name} · tier ${best.tier} of ${tiers.length}` : name;
-  const title = best?.name ?? 'None yet';
-  const detail = best ? formatDate(best.earnedAt) : `First up: ${next.name}`;
-  const distance = distanceTo(next, reached);
+  const percent = next ? (reached * 100) / next.threshold : 100;
 
   return (
-    <Card
-      label={joinFacts(rung, isNew && 'New', title, detail, distance)}
-      style={styles.tile}
-      onPress={onPress}
-    >
-      <View style={styles.top}>
-        <IconTile round icon={icon} tone={tone} size={40} />
-        {isNew && <Pill label="New" tone="warning" />}
-      </View>
+    <Card style={styles.tile} onPress={onPress}>
+      <IconTile round icon={icon} tone={tone} size={40} />
       <View style={styles.words}>
         <Text variant="caption" weight="600" tone={tone}>
-          {rung}
+          {best ? `${name} · tier ${best.tier} of ${tiers.length}` : name}
         </Text>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption">{detail}</Text>
+        <Text variant="strong">{best?.name ?? 'None yet'}</Text>
+        <Text variant="caption">{best ? formatDate(best.earnedAt) : `First up: ${next.name}`}</Text>
       </View>
       <View aria-hidden>
-        <ProgressBar
-          label={name}
-          tone={tone}
-          height={6}
-          percent={next ? (reached * 100) / next.threshold : 100}
-        />
+        <ProgressBar label={name} tone={tone} height={6} percent={percent} />
       </View>
-      <Text variant="caption" style={styles.distance}>
-        {distance}
-      </Text>
+      <Text variant="caption">{distanceTo(next, reached)}</Text>
+      {isNew && <Pill label="New" tone="warning" style={styles.corner} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: space.sm, padding: space.lg, borderRadius: radius.tile },
-  top: { ...layout.row, justifyContent: 'space-between' },
   words: { gap: 2 },
-  distance: { flexGrow: 1 },
+  corner: { position: 'absolute', top: space.lg, right: space.lg },
 });
