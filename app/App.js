@@ -6,7 +6,8 @@ import ConfirmHost from './src/components/ConfirmHost';
 import ToastHost from './src/components/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
 import { declineQuestions } from './src/stores/dialog';
-import { restoreSession, useSession } from './src/stores/session';
+import { launchSession } from './src/stores/launchSession';
+import { useSession } from './src/stores/session';
 import { dismissToast } from './src/stores/toast';
 import { loadFont } from './src/theme/font';
 
@@ -24,7 +25,7 @@ export default function App() {
 
   useEffect(() => {
     loadFont();
-    restoreSession().finally(SplashScreen.hide);
+    launchSession().finally(SplashScreen.hide);
   }, []);
 
   return (
