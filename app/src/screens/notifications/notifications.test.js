@@ -16,9 +16,9 @@ async function press(name, role = 'button') {
 async function launchToSettings(person) {
   register.mockClear();
   await renderApp(person);
-  await openScreen('Settings');
   await waitFor(() => expect(register).toHaveBeenCalled());
   await waitFor(() => Promise.allSettled([register.mock.results[0].value]));
+  await openScreen('Settings');
 }
 
 beforeEach(async () => {
