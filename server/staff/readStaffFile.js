@@ -43,7 +43,9 @@ function textOf(bytes) {
   const text = legacyHookDecode(bytes);
   const damageAt = text.search(/[\uFFFD\0]/);
   if (damageAt >= 0) {
-    const line = text.slice(0, damageAt).split(/\r\n?|\n/).length;
+    const lineBreak = /\r\n?|\n/g;
+    let line = 1;
+    while (lineBreak.test(text) && lineBreak.lastIndex <= damageAt) line += 1;
     throw unreadable(
       `Line ${line} has a character that isn't in the UTF-8 encoding, so names could come out garbled. ${SAVE_AS}`,
     );

@@ -19,7 +19,7 @@ export default function Records({ label, columns, items, onOpen, actions }) {
     const buttons = (item) => <View style={layout.wrap}>{actions(item)}</View>;
     const controls = [
       onOpen && { title: 'Open', cell: open, flex: 0.5, numeric: true },
-      actions && { title: 'Actions', cell: buttons, flex: 2.4, numeric: true },
+      actions && { title: 'Actions', cell: buttons, flex: 2.8, numeric: true },
     ];
     return (
       <Table
@@ -32,8 +32,8 @@ export default function Records({ label, columns, items, onOpen, actions }) {
   }
 
   const hintOf = (item) =>
-    rest
-      .map(({ brief, cell }) => (brief ?? cell)(item))
+    [first.detail, ...rest.flatMap(({ brief, cell, detail }) => [brief ?? cell, detail])]
+      .map((say) => say?.(item))
       .filter(Boolean)
       .join(' · ');
   return (

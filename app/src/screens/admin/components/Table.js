@@ -1,4 +1,4 @@
-// Rows under column headings. A column is { title, cell(item), flex, numeric }.
+// Rows under column headings. A column is { title, cell(item), detail(item), flex, numeric }.
 import { Pressable, StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
@@ -40,6 +40,11 @@ export default function Table({ label, columns, items, onRowPress }) {
           {columns.map((column, place) => (
             <View key={column.title} role="cell" style={cellStyle(column)}>
               {renderCell(column, item, place === 0)}
+              {column.detail && (
+                <Text variant="caption" style={styles.text}>
+                  {column.detail(item)}
+                </Text>
+              )}
             </View>
           ))}
         </Line>
@@ -49,7 +54,7 @@ export default function Table({ label, columns, items, onRowPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { ...layout.row, paddingHorizontal: space.lg, paddingVertical: space.sm },
   headings: { paddingVertical: space.md, backgroundColor: colors.field },
   ruled: { minHeight: 52, borderTopWidth: 1, borderTopColor: colors.hairline },
   start: { alignItems: 'flex-start' },

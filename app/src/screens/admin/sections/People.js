@@ -24,9 +24,8 @@ const FILTERS = [
   ...Object.entries(STATUS_NAMES).map(([value, label]) => ({ value, label })),
 ];
 const COLUMNS = [
-  { title: 'Name', flex: 1.5, cell: (person) => person.displayName },
-  { title: 'Email', flex: 2.4, cell: (person) => person.email },
-  { title: 'Team', flex: 1.2, cell: (person) => person.teamName },
+  { title: 'Name', flex: 3, cell: (person) => person.displayName, detail: (person) => person.email },
+  { title: 'Team', flex: 1.6, cell: (person) => person.teamName },
   { title: 'Role', cell: (person) => ROLE_NAMES[person.role] },
   { title: 'Status', cell: (person) => STATUS_NAMES[person.status] },
 ];

@@ -15,11 +15,19 @@ const STATUSES = [
   { value: 'rejected', label: 'Rejected', empty: 'Requests that you turn down are listed here.' },
 ];
 const COLUMNS = [
-  { title: 'Person', flex: 1.3, cell: (redemption) => redemption.userName },
-  { title: 'Email', flex: 2.2, cell: (redemption) => redemption.userEmail },
-  { title: 'Reward', flex: 1.6, cell: (redemption) => redemption.rewardTitle },
-  { title: 'Cost', cell: (redemption) => plural(redemption.cost, 'point') },
-  { title: 'Asked', cell: (redemption) => formatDay(redemption.createdAt) },
+  {
+    title: 'Person',
+    flex: 2.6,
+    cell: (redemption) => redemption.userName,
+    detail: (redemption) => redemption.userEmail,
+  },
+  {
+    title: 'Reward',
+    flex: 1.9,
+    cell: (redemption) => redemption.rewardTitle,
+    detail: (redemption) => plural(redemption.cost, 'point'),
+  },
+  { title: 'Asked', flex: 1.1, cell: (redemption) => formatDay(redemption.createdAt) },
 ];
 
 export default function Redemptions({ title }) {
