@@ -34,8 +34,8 @@ function figuresOf(team) {
             value={`${team.activePercent}%`}
           />
           <Grid>
-            <StatTile tinted label="Activities per person, 7 days" value={team.activitiesPerPerson7} />
-            <StatTile tinted label="Activities per person, 30 days" value={team.activitiesPerPerson30} />
+            <StatTile tinted label="Activities per person in 7 days" value={team.activitiesPerPerson7} />
+            <StatTile tinted label="Activities per person in 30 days" value={team.activitiesPerPerson30} />
           </Grid>
         </Card>
       )}

@@ -59,6 +59,7 @@ export default function QuestionCard() {
           />
         </View>
       )}
+      {question && !answer && <Text variant="caption">Only you see your answer.</Text>}
     </Card>
   );
 }
