@@ -1,7 +1,6 @@
 // SQLite: one connection, with the writes that arrive together committed under one sync to disk.
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { executorFor, kyselyOver } from './sqliteKysely.js';
 
 // Bounds how long reads wait behind one batch.
 const WRITES_PER_COMMIT = 64;
@@ -16,19 +15,19 @@ export function openSqlite(file) {
   // Erased journal text and routes must not linger in free pages.
   handle.pragma('secure_delete = ON');
 
-  const statements = new LRUCache({ max: 400, memoMethod: (sql) => handle.prepare(sql) });
-  const run = (sql) => statements.memo(sql).run();
-  const db = new Kysely({
-    dialect: new SqliteDialect({
-      database: { prepare: (sql) => statements.memo(sql), close: () => handle.close() },
-    }),
-  });
+  const run = executorFor(handle);
+  const inside = kyselyOver(run);
+
+  // Reads share the connection, so they wait while it holds writes that are not committed yet.
+  let committing = null;
+  const read = (sql, parameters) =>
+    committing ? committing.then(() => read(sql, parameters)) : run(sql, parameters);
 
   // A write that fails is undone alone, unless SQLite gave up the whole transaction (a full disk).
-  async function attempt(connection, write) {
+  async function attempt(write) {
     run('SAVEPOINT one_write');
     try {
-      const result = await write.work(connection);
+      const result = await write.work(inside);
       return () => write.resolve(result);
     } catch (error) {
       if (!handle.inTransaction) throw error;
@@ -39,12 +38,12 @@ export function openSqlite(file) {
     }
   }
 
-  async function commit(connection, writes) {
+  async function commit(writes) {
     try {
       // IMMEDIATE waits for another process's write, where a plain BEGIN would fail later.
       run('BEGIN IMMEDIATE');
       const answers = [];
-      for (const write of writes) answers.push(await attempt(connection, write));
+      for (const write of writes) answers.push(await attempt(write));
       run('COMMIT');
       return answers;
     } finally {
@@ -59,18 +58,18 @@ export function openSqlite(file) {
     while (waiting.length > 0) {
       await new Promise(setImmediate);
       const writes = waiting.splice(0, WRITES_PER_COMMIT);
-      try {
-        const answers = await db.connection().execute((connection) => commit(connection, writes));
-        answers.forEach((answer) => answer());
-      } catch (error) {
-        writes.forEach((write) => write.reject(error));
-      }
+      committing = commit(writes).then(
+        (answers) => answers.forEach((answer) => answer()),
+        (error) => writes.forEach((write) => write.reject(error)),
+      );
+      await committing;
+      committing = null;
     }
     draining = null;
   }
 
   return {
-    db,
+    db: kyselyOver(read),
     write: (work) =>
       new Promise((resolve, reject) => {
         waiting.push({ work, resolve, reject });
