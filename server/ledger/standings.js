@@ -1,4 +1,5 @@
 // A person's all-time totals and points. This row is also the lock on everything that they own.
+import { addDays } from '#rules/days';
 import { extendStreak, streakOver } from '#rules/streak';
 import { addTotals, TOTALS } from '#rules/totals';
 import { pointsEarned } from '#rules/xp';
@@ -34,22 +35,28 @@ export const saveStanding = prepared((db, standing) =>
     .where('userId', '=', standing.userId),
 );
 
-const selectActiveDays = prepared((db, { userId }) =>
+const selectActiveDays = prepared((db, { userId, from }) =>
   db
     .selectFrom('days')
     .select('day')
     .where('userId', '=', userId)
+    .where('day', '>=', from)
     .where((eb) => eb.or([eb('activities', '>', 0), eb('answers', '>', 0)]))
     .orderBy('day'),
 );
 
+const streakSince = async (db, { userId }, from) =>
+  streakOver((await selectActiveDays(db, { userId, from })).map(({ day }) => day));
+
 async function streakAfter(db, standing, days) {
   const turned = days.filter(({ before, after }) => (before.length === 0) !== (after.length === 0));
-  const onlyExtends = turned.every(
-    ({ day, after }) => after.length > 0 && day > (standing.lastActiveDay ?? ''),
-  );
-  if (onlyExtends) return turned.map(({ day }) => day).reduce(extendStreak, standing);
-  return streakOver((await selectActiveDays(db, standing)).map(({ day }) => day));
+  if (turned.some(({ after }) => after.length === 0)) return streakSince(db, standing, '');
+
+  const added = turned.map(({ day }) => day);
+  if (added.every((day) => day > (standing.lastActiveDay ?? ''))) return added.reduce(extendStreak, standing);
+  // A day that is filled in late can join an earlier run, which is no longer than the longest so far.
+  const recent = await streakSince(db, standing, addDays(added[0], -standing.longestStreak));
+  return { ...recent, longestStreak: Math.max(recent.longestStreak, standing.longestStreak) };
 }
 
 // `days` are settled days in ascending order, already saved.
