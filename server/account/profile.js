@@ -73,17 +73,28 @@ const selectDetails = prepared((db, { id }) =>
     .where('users.id', '=', id),
 );
 
+// Field by field, because spreading whole rows together costs more than the query.
 export async function readProfile(context) {
   const { db, me, server } = context;
   const details = await selectDetails.first(db, me);
-  return {
-    ...me,
-    ...details,
-    ...scoreOf(context, context.standing ?? (await findStanding(db, me.id))),
+  const standing = context.standing ?? (await findStanding(db, me.id));
+  return Object.assign(scoreOf(context, standing), {
+    id: me.id,
+    orgId: me.orgId,
+    orgName: details.orgName,
+    email: details.email,
+    displayName: details.displayName,
+    role: me.role,
+    teamId: me.teamId,
+    teamName: details.teamName,
+    managerId: details.managerId,
+    timezone: me.timezone,
+    units: details.units,
     favouriteTypeIds: JSON.parse(details.favouriteTypeIds),
     healthSync: Boolean(details.healthSync),
     lastHealthSync: instantOrNull(details.lastHealthSync),
+    pointsPerXp: me.pointsPerXp,
     demo: server.settings.demo,
     createdAt: instantAt(details.createdAt),
-  };
+  });
 }

@@ -5,12 +5,14 @@ import { prepared } from '../database/prepared.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { day as dayShape, id as idShape } from '../http/shapes.js';
 import { countedActivities } from '../ledger/activityRows.js';
-import { presentActivity } from './shapes.js';
+import { presentActivity, SHOWN_COLUMNS } from './shapes.js';
 
 const cursorKey = z.tuple([dayShape, z.int(), idShape]);
 
 const selectPage = prepared((db, { userId, from, day, startedAt, id, pillar, limit }) =>
   countedActivities(db, userId)
+    .clearSelect()
+    .select(SHOWN_COLUMNS)
     .where('day', '>=', from)
     .where(sql`("day", "startedAt", "id") < (${day}, ${startedAt}, ${id})`)
     .where('pillar', 'like', pillar)

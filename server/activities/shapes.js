@@ -29,6 +29,12 @@ export const activity = z.object({
   hasRoute: z.boolean(),
 });
 
+// The stored columns that `presentActivity` reads.
+export const SHOWN_COLUMNS = [
+  ...Object.keys(activity.shape).filter((name) => name !== 'minutes'),
+  'offsetMinutes',
+];
+
 export const presentActivity = (row) => ({
   id: row.id,
   userId: row.userId,
