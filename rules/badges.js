@@ -73,20 +73,41 @@ export const BADGES = Object.entries(LADDERS).flatMap(([ladder, { tiers, describ
 
 export const isEarned = ({ ladder, threshold }, totals) => LADDERS[ladder].measure(totals) >= threshold;
 
-const SUMMED = ['xp', 'bodyMinutes', 'mindMinutes', 'spiritEntries', 'answers', 'taskAnswers'];
+const CLIMBS = Object.entries(LADDERS).map(([id, { measure }]) => ({
+  measure,
+  badges: BADGES.filter(({ ladder }) => ladder === id),
+}));
 
 // Maps the id of each earned badge to the day on which history reached it. `history` is in date order and
 // holds each active day's totals, and a `{ day, taskAnswers }` for each day with some, which is not activity.
 export function earnedDays(history) {
-  const totals = { ...NO_STREAK, ...Object.fromEntries(SUMMED.map((name) => [name, 0])) };
-  const climbs = Object.keys(LADDERS).map((ladder) => BADGES.filter((badge) => badge.ladder === ladder));
+  const totals = {
+    xp: 0,
+    bodyMinutes: 0,
+    mindMinutes: 0,
+    spiritEntries: 0,
+    answers: 0,
+    taskAnswers: 0,
+    longestStreak: 0,
+  };
+  const climbs = CLIMBS.map(({ measure, badges }) => ({ measure, ahead: [...badges] }));
   const days = new Map();
+  let streak = NO_STREAK;
 
   for (const entry of history) {
-    for (const name of SUMMED) totals[name] += entry[name] ?? 0;
-    if (!entry.taskAnswers) Object.assign(totals, extendStreak(totals, entry.day));
-    for (const ahead of climbs) {
-      while (ahead.length > 0 && isEarned(ahead[0], totals)) days.set(ahead.shift().id, entry.day);
+    if (entry.taskAnswers) {
+      totals.taskAnswers += entry.taskAnswers;
+    } else {
+      streak = extendStreak(streak, entry.day);
+      totals.longestStreak = streak.longestStreak;
+      totals.xp += entry.xp;
+      totals.bodyMinutes += entry.bodyMinutes;
+      totals.mindMinutes += entry.mindMinutes;
+      totals.spiritEntries += entry.spiritEntries;
+      totals.answers += entry.answers;
+    }
+    for (const { measure, ahead } of climbs) {
+      while (ahead.length > 0 && measure(totals) >= ahead[0].threshold) days.set(ahead.shift().id, entry.day);
     }
   }
   return days;

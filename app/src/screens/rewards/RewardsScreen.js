@@ -1,7 +1,7 @@
 // The person's points, the rewards that they can buy, and what they have asked for.
 import { useEffect, useState } from 'react';
-import { Gift } from '../../components/icons';
 import Hero from '../../components/Hero';
+import { Gift } from '../../components/icons';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import Text from '../../components/Text';

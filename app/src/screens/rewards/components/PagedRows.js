@@ -1,6 +1,6 @@
 // A card of rows from a paged list, fetched afresh whenever it is shown.
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import LoadMore from '../../../components/LoadMore';
 import QueryState from '../../../components/QueryState';
 import Section from '../../../components/Section';
 import { usePagedData } from '../../../hooks/usePagedData';
@@ -12,14 +12,7 @@ export default function PagedRows({ path, empty, children: drawRow }) {
       {() => (
         <>
           {list.items.length > 0 ? <Section>{list.items.map(drawRow)}</Section> : <EmptyState {...empty} />}
-          {list.hasNextPage && (
-            <Button
-              variant="plain"
-              title="Show more"
-              busy={list.isFetchingNextPage}
-              onPress={list.loadMore}
-            />
-          )}
+          <LoadMore query={list} />
         </>
       )}
     </QueryState>
