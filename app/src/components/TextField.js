@@ -1,6 +1,6 @@
 // A labelled text input. Text past `limit` is counted, never cut, so nothing pasted is lost.
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { formatNumber } from '../data/format';
 import { colors, layout, space, typography } from '../theme';
 import Field from './Field';
@@ -10,6 +10,7 @@ import Text from './Text';
 export default function TextField({
   label,
   hideLabel,
+  compact,
   error,
   hint,
   limit,
@@ -31,7 +32,11 @@ export default function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.hint}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            props.multiline && !compact && styles.tall,
+          ]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -59,5 +64,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 120, lineHeight: typography.reading.lineHeight, verticalAlign: 'top' },
+  multiline: {
+    lineHeight: typography.reading.lineHeight,
+    verticalAlign: 'top',
+    // Grows with its text in a browser, as it does on a phone.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  tall: { minHeight: 120 },
 });

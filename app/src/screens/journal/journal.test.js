@@ -24,8 +24,7 @@ beforeEach(async () => {
 test('a draft is still there after the app is killed', async () => {
   await write('Half a thought');
   await screen.findByText('Your draft is kept on this device.');
-  screen.unmount();
-  quitApp();
+  await quitApp();
   await renderApp();
   await screen.findByText('Level 1');
   await openScreen('JournalEntry');

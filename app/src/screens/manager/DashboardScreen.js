@@ -21,13 +21,13 @@ const NO_TEAM = {
 export default function DashboardScreen({ navigation }) {
   const me = useMe();
   const [chosen, setChosen] = useState(null);
-  const teamId = chosen?.id ?? me.teamId;
+  const { id: teamId, name: teamName } = chosen ?? { id: me.teamId, name: me.teamName };
 
   const newChallenge = (
     <Button
       icon={Plus}
       title="New challenge"
-      onPress={() => navigation.navigate('ChallengeEditor', { teamId })}
+      onPress={() => navigation.navigate('ChallengeEditor', { teamId, teamName })}
     />
   );
   return (
