@@ -33,8 +33,9 @@ export async function wellbeing(args, env) {
 
 // Resolves when the command prints its address. `stop()` gives its exit code.
 // A `launcher` is a command that prepares something and then becomes the server.
-export async function serving(args, env, launcher) {
+export async function serving(args, env, { launcher, onSpawn } = {}) {
   const running = start([...args, ...(args.includes('--port') ? [] : ['--port', '0'])], env, launcher);
+  onSpawn?.(running);
   const url = await new Promise((resolve, reject) => {
     running.child.stdout.on('data', () => {
       const [address] = /http:\/\/\S+(?=\n)/.exec(running.output) ?? [];

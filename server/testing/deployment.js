@@ -28,22 +28,30 @@ export async function emptyDeployment(test, { sqliteOnly = false } = {}) {
   const { databaseUrl = '', drop } = sqliteOnly ? {} : await createTestDatabase();
   const processes = [];
   test.after(async () => {
-    await Promise.all(processes.map(({ stop }) => stop('SIGKILL')));
+    await Promise.all(processes.map(({ child, exited }) => (child.kill('SIGKILL'), exited)));
     await drop?.();
   });
+
+  async function serve({ data = dataDir, env, launcher } = {}) {
+    const options = { launcher, onSpawn: (spawned) => processes.push(spawned) };
+    const running = await serving(['serve', '--data', data], { DATABASE_URL: databaseUrl, ...env }, options);
+    return { ...running, as: (person) => callerAt(running.url, person?.token) };
+  }
+
+  // Loads a process's code now, which is most of a start. The function that it gives lets it open the database.
+  function standBy() {
+    const served = serve({ env: { NODE_OPTIONS: `--import ${new URL('./standBy.js', import.meta.url)}` } });
+    const { child } = processes.at(-1);
+    // One that is never needed is killed while it waits.
+    served.catch(() => {});
+    return () => (child.stdin.end(), served);
+  }
 
   return {
     dataDir,
     databaseUrl,
-    async serve({ data = dataDir, env, launcher } = {}) {
-      const running = await serving(
-        ['serve', '--data', data],
-        { DATABASE_URL: databaseUrl, ...env },
-        launcher,
-      );
-      processes.push(running);
-      return { ...running, as: (person) => callerAt(running.url, person?.token) };
-    },
+    serve,
+    standBy,
     async inDatabase(work) {
       const database = await openDatabase({ databaseUrl, dataDir });
       return database.write(work).finally(database.close);
