@@ -16,7 +16,12 @@ export default function TeamChallenges({ teamId }) {
   );
   return (
     <>
-      <Heading title="Team challenges" />
+      <Heading
+        title="Team challenges"
+        subtitle={
+          challenges.some(({ mine }) => mine) && "Progress here is your own. Open one for the team's."
+        }
+      />
       {challenges.map((challenge) => (
         <ChallengeCard key={challenge.id} challenge={challenge} />
       ))}

@@ -39,7 +39,7 @@ export default function ItemList({ sessionId, field, title, noun, empty, items, 
     <Card>
       <Heading title={title} subtitle={items.length === 0 && empty} />
       {items.length > 0 && (
-        <View role="list" aria-label={title} style={!isEditable && styles.spaced}>
+        <View role="list" aria-label={title} style={styles.list}>
           {items.map((text, index) => (
             <View key={text} role="listitem" style={layout.row}>
               <Text variant="label" tone="brand">
@@ -89,6 +89,6 @@ export default function ItemList({ sessionId, field, title, noun, empty, items, 
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: space.sm },
+  list: { gap: space.sm },
   box: { paddingRight: 0 },
 });
