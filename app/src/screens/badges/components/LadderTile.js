@@ -29,7 +29,7 @@ export default function LadderTile({ ladder, tiers, reached, isNew, onPress }) {
           {best ? `${name} · tier ${best.tier} of ${tiers.length}` : name}
         </Text>
         <Text variant="strong">{best?.name ?? 'None yet'}</Text>
-        <Text variant="caption">{best ? formatDate(best.earnedAt) : `First up: ${next.name}`}</Text>
+        <Text variant="caption">{best ? formatDate(best.earnedAt) : `Next: ${next.name}`}</Text>
       </View>
       <View aria-hidden>
         <ProgressBar label={name} tone={tone} height={6} percent={percent} />

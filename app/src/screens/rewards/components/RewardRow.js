@@ -2,7 +2,6 @@
 import { obstacleTo } from '@wellbeing/rules/rewards';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
-import { Gift } from '../../../components/icons';
 import Pill from '../../../components/Pill';
 import Row from '../../../components/Row';
 import { joinFacts } from '../../../data/activityText';
@@ -17,8 +16,6 @@ export default function RewardRow({ reward, points, onRedeemed }) {
 
   return (
     <Row
-      icon={Gift}
-      tone={obstacle ? 'neutral' : 'success'}
       title={title}
       hint={joinFacts(plural(cost, 'point'), stock > 0 && `${formatNumber(stock)} left`)}
       trailing={
