@@ -1,7 +1,7 @@
 // Builds the server from its parts, without listening.
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { HOUR_MS } from '#rules/days';
+import { HOUR_MS, MINUTE_MS } from '#rules/days';
 import { LIMITS } from '#rules/limits';
 import { forgetExpired } from './auth/sessions.js';
 import { openBus } from './bus.js';
@@ -34,6 +34,8 @@ function setHeaders(request, reply, done) {
 export async function buildServer({ database, clock, mailer, settings, logStream = process.stderr }) {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
+    // An upload that stalls must give up its room.
+    requestTimeout: 5 * MINUTE_MS,
     // Below this level Fastify logs each request's address, which can hold a ticket.
     logger: { level: 'warn', stream: logStream },
     childLoggerFactory: (logger) => logger,

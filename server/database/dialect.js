@@ -13,10 +13,10 @@ export const clustered = (db, table) => (isPostgres(db) ? table : table.modifyEn
 export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
 const UNAVAILABLE_CODES =
-  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08|53|57P)/;
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|25006|25P03|53|57P)/;
 // The pg driver gives these no code.
 const UNAVAILABLE_MESSAGES =
   /^(Connection terminated|timeout exceeded when|Client has encountered a connection)/;
 
-export const isUnavailable = (error) =>
-  UNAVAILABLE_CODES.test(error.code ?? '') || UNAVAILABLE_MESSAGES.test(error.message);
+export const isUnavailable = ({ syscall, code = '', message }) =>
+  syscall === 'connect' || UNAVAILABLE_CODES.test(code) || UNAVAILABLE_MESSAGES.test(message);

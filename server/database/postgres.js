@@ -21,7 +21,15 @@ class PreparingClient extends pg.Client {
 }
 
 export function openPostgres(connectionString) {
-  const settings = { connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const settings = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // Left to the system, a machine that vanished would be noticed after two hours, its locks held meanwhile.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
+  };
   const pool = new pg.Pool({ ...settings, Client: PreparingClient });
   // A broken connection fails its query and leaves the pool. Unheard, its error would end the process.
   pool.on('error', () => {});

@@ -1,6 +1,7 @@
 // Mounts route definitions on Fastify. docs/architecture.md describes a definition's fields.
 import { z } from 'zod';
 import { lockStanding } from '../ledger/standings.js';
+import { createBodyQueue, refusalOfCrowded } from './bodies.js';
 import { createGuard } from './guard.js';
 import { once } from './receipts.js';
 import { transact } from './transact.js';
@@ -58,14 +59,16 @@ export default async function api(app, { server, routes }) {
   app.decorateRequest('me', null);
   app.setValidatorCompiler(validatorCompiler);
   app.addHook('onRequest', createGuard(server));
+  app.addHook('onRequest', createBodyQueue());
 
   app.register(async (json) => {
     // Many clients label even an empty body as JSON.
     const parse = json.getDefaultJsonParser('error', 'error');
     json.removeAllContentTypeParsers();
-    json.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-      text ? parse(request, text, done) : done(null, undefined),
-    );
+    json.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+      const crowded = refusalOfCrowded(text);
+      return text && !crowded ? parse(request, text, done) : done(crowded);
+    });
     routes.filter((route) => !route.accepts).forEach((route) => mount(json, route, server));
   });
 

@@ -20,6 +20,8 @@ export function handleError(error, request, reply) {
   const { status, code, message, fields, retryAfterSec, cause } = asRefusal(error, request);
   if (cause)
     request.log.error({ route: `${request.method} ${request.routeOptions.url}`, ...loggable(cause) }, code);
+  // Hanging up on an upload would reset the connection before its sender has read why.
+  if (status === 413) reply.removeHeader('connection');
   if (retryAfterSec) reply.header('retry-after', retryAfterSec);
   return reply.code(status).type('application/json').send({ code, message, fields });
 }
