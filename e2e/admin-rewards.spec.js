@@ -1,7 +1,5 @@
 // Rewards and redemptions in the admin console, on a phone-sized screen.
-import { field } from './support/console.js';
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { button, expect, expectAccessible, field, signIn, test } from './support/index.js';
 
 async function redeemedBy(server, displayName, rewardId) {
   const person = await server.addPerson({ displayName });

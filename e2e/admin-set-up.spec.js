@@ -2,9 +2,8 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { codeInOutbox, serving, wellbeing } from '../server/testing/commandLine.js';
-import { chooseFile, DESKTOP, field } from './support/console.js';
-import { test as base, expect, signInWithCode } from './support/index.js';
-import { button } from './support/logging.js';
+import { chooseFile, DESKTOP } from './support/console.js';
+import { button, expect, field, signInWithCode, test as base } from './support/index.js';
 
 const ADMIN = 'hr@example.com';
 const STAFF = 800;

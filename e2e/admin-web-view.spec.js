@@ -1,6 +1,5 @@
 // The console's side of the phone's web view, with the test in the phone's place.
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
 
 async function openInWebView(page, getTicket) {
   const messages = [];

@@ -2,9 +2,8 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '#rules/days';
 import { settableClock } from '../server/time.js';
-import { chooseFile, DESKTOP, field } from './support/console.js';
-import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { chooseFile, DESKTOP } from './support/console.js';
+import { button, expect, expectAccessible, field, goOffline, signIn, test } from './support/index.js';
 
 test.use({ viewport: DESKTOP });
 

@@ -1,8 +1,6 @@
 // Steps that the admin console's tests share.
 export const DESKTOP = { width: 1280, height: 800 };
 
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 export async function chooseFile(page, buffer) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),

@@ -1,7 +1,8 @@
 // Steps that the logging and History tests share.
 import { expect } from '@playwright/test';
+import { button } from './controls.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export { button };
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 

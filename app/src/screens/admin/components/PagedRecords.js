@@ -1,6 +1,6 @@
 // A list from the server with its loading, empty and failed states, a page at a time.
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
+import LoadMore from '../../../components/LoadMore';
 import QueryState from '../../../components/QueryState';
 import Records from './Records';
 
@@ -10,14 +10,7 @@ export default function PagedRecords({ list, empty, ...records }) {
       {() => (
         <>
           {list.items.length === 0 ? <EmptyState {...empty} /> : <Records items={list.items} {...records} />}
-          {list.hasNextPage && (
-            <Button
-              variant="secondary"
-              title="Show more"
-              busy={list.isFetchingNextPage}
-              onPress={list.loadMore}
-            />
-          )}
+          <LoadMore query={list} />
         </>
       )}
     </QueryState>

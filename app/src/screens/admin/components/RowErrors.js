@@ -18,7 +18,7 @@ export default function RowErrors({ errors }) {
       <Heading title="Skipped rows" subtitle="Fix them in the file and import it again, now or later." />
       <Table label="Skipped rows" columns={COLUMNS} items={errors.slice(0, shown)} />
       {errors.length > shown && (
-        <Button variant="secondary" title="Show more" onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
+        <Button variant="plain" title="Show more" onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
     </>
   );

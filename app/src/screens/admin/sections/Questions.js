@@ -37,7 +37,7 @@ export default function Questions({ title }) {
             <Records label={title} columns={COLUMNS} items={items.slice(0, daysShown)} onOpen={setEditing} />
             {daysShown < items.length && (
               <Button
-                variant="secondary"
+                variant="plain"
                 title="Show more"
                 onPress={() => setDaysShown(daysShown + DAYS_AT_A_TIME)}
               />

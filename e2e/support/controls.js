@@ -1,0 +1,4 @@
+// Finds a control by its exact name.
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
