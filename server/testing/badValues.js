@@ -42,6 +42,8 @@ const misfits = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
 );
 
+const asCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
+
 // Shaped like the cursors of real lists, so that their contents reach a query.
 const cursors = (ids) =>
   fc
@@ -50,7 +52,7 @@ const cursors = (ids) =>
       fc.tuple(fc.oneof(wholeNumbers, days), fc.oneof(wholeNumbers, days), ids),
       fc.oneof(wholeNumbers, months),
     )
-    .map((key) => Buffer.from(JSON.stringify(key)).toString('base64url'));
+    .map(asCursor);
 
 function fitting(name, schema, ids) {
   if (name === 'cursor') return cursors(ids);
@@ -61,6 +63,27 @@ function fitting(name, schema, ids) {
   const byType = { string: words, number: numbers, integer: wholeNumbers, boolean: fc.boolean() };
   return byFormat[schema.format] ?? byType[schema.type] ?? misfits;
 }
+
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
+const USUAL_TROUBLE = {
+  string: ['', 'a\0b', 'constructor'],
+  number: [-1, 0.5, 2 ** 31, 1e21],
+  integer: [-1, 2 ** 31],
+  date: ['1970-01-01', '2199-12-31'],
+  'date-time': ['1970-01-01T00:00:00+14:00', '2199-12-31T23:59:59-14:00'],
+  uuid: [NIL_ID],
+  array: [[]],
+};
+const TROUBLING_CURSORS = [
+  2 ** 53 - 1,
+  [2 ** 53 - 1, NIL_ID],
+  ['2027-01-13', 2 ** 53 - 1, NIL_ID],
+  ['a\0b', NIL_ID],
+];
+
+// Too likely to break something to be left to chance.
+export const usualTrouble = (name, { format, type }) =>
+  name === 'cursor' ? TROUBLING_CURSORS.map(asCursor) : [null, ...(USUAL_TROUBLE[format ?? type] ?? [])];
 
 // `ids` generates the ids of real records, mostly of the wrong kind.
 export const badValues = (name, schema, ids) =>
