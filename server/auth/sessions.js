@@ -1,7 +1,9 @@
 // Sign-ins: opening them, finding who a token belongs to, and ending them.
 import { DAY_MS, HOUR_MS } from '#rules/days';
-import { prepared } from '../database/prepared.js';
+import { prepared, preparedForIds } from '../database/prepared.js';
+import { together } from '../database/together.js';
 import { refusal } from '../errors.js';
+import { perServer } from '../perServer.js';
 import { hashOf, newSecret } from './secrets.js';
 
 export const SESSION_MS = 30 * DAY_MS;
@@ -22,7 +24,7 @@ export async function openSession(db, { token = newSecret(), ...session }) {
   return token;
 }
 
-const selectCaller = prepared((db, { sessionId, now }) =>
+const selectCallers = preparedForIds((db, sessionIds) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -31,20 +33,29 @@ const selectCaller = prepared((db, { sessionId, now }) =>
     .select(['users.id', 'users.orgId', 'users.role', 'users.teamId'])
     .select(({ fn }) => fn.coalesce('users.timezone', 'organisations.timezone').as('timezone'))
     .select(['organisations.timezone as orgTimezone', 'organisations.pointsPerXp'])
-    .where('sessions.id', '=', sessionId)
-    .where('sessions.expiresAt', '>', now)
+    .where('sessions.id', 'in', sessionIds)
     .where('sessions.codeHash', 'is', null)
     .where('users.active', '=', 1),
+);
+
+// Every request reads its caller afresh, but those that arrive together do so in one query.
+const callerReaderOf = perServer(({ database }) =>
+  together(async (sessionIds) => {
+    const callers = await selectCallers(database.db, sessionIds);
+    const bySession = new Map(callers.map((caller) => [caller.sessionId, caller]));
+    return sessionIds.map((sessionId) => bySession.get(sessionId));
+  }),
 );
 
 const renew = prepared((db, { sessionId, expiresAt }) =>
   db.updateTable('sessions').set({ expiresAt }).where('id', '=', sessionId),
 );
 
-export async function callerOfSession({ database, clock, logError }, sessionId) {
+export async function callerOfSession(server, sessionId) {
+  const { database, clock, logError } = server;
   const now = clock.now();
-  const me = await selectCaller.first(database.db, { sessionId, now });
-  if (!me) throw refusal('signed_out');
+  const me = await callerReaderOf(server)(sessionId);
+  if (!me || me.expiresAt <= now) throw refusal('signed_out');
   if (!me.parentSessionId && me.expiresAt < now + SESSION_MS - RENEW_AFTER_MS) {
     // Reads go on working when the disk is full.
     await database.write((db) => renew(db, { sessionId, expiresAt: now + SESSION_MS })).catch(logError);

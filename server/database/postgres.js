@@ -2,7 +2,8 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { openChannel } from './channel.js';
-import { statementName } from './prepared.js';
+import { shortcuts, statementName } from './prepared.js';
+import { together } from './together.js';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
@@ -20,6 +21,16 @@ class PreparingClient extends pg.Client {
   }
 }
 
+// Sends the queries in one write, without waiting for each other's answers. Each still succeeds or fails alone.
+async function sendAll(pool, queries) {
+  const client = await pool.connect();
+  client.connection.stream.cork();
+  const answers = queries.map(({ text, values }) => client.query(text, values));
+  client.connection.stream.uncork();
+  Promise.allSettled(answers).then(() => client.release());
+  return answers;
+}
+
 export function openPostgres(connectionString) {
   const settings = {
     connectionString,
@@ -30,11 +41,13 @@ export function openPostgres(connectionString) {
     keepAliveInitialDelayMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
   };
-  const pool = new pg.Pool({ ...settings, Client: PreparingClient });
+  const pool = new pg.Pool({ ...settings, Client: PreparingClient, pipeline: true });
   // A broken connection fails its query and leaves the pool. Unheard, its error would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const inOneTrip = together((queries) => sendAll(pool, queries));
+  shortcuts.set(db, (text, values) => inOneTrip({ text, values }));
 
   async function write(work, retriesLeft = DEADLOCK_RETRIES) {
     try {

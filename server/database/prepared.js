@@ -1,8 +1,12 @@
 // Queries that are built and compiled once, for paths where building them would cost more than running them.
 import { sql } from 'kysely';
+import { chunked } from '../chunked.js';
 
 const names = new Map();
 export const statementName = (text) => names.get(text);
+
+// For each Kysely instance that has one, a quicker way to run `(sql, parameters)` than through Kysely.
+export const shortcuts = new WeakMap();
 
 class Slot {
   constructor(read) {
@@ -31,15 +35,19 @@ export function prepared(build) {
     return compiledByDialect.get(dialect);
   }
 
-  async function run(db, values) {
+  function execute(db, values) {
     const { sql: text, query, queryId, parameters } = compile(db);
     const bound = parameters.map((parameter) =>
       parameter instanceof Slot ? parameter.read(values) : parameter,
     );
-    return (await db.getExecutor().executeQuery({ sql: text, query, queryId, parameters: bound })).rows;
+    const shortcut = shortcuts.get(db);
+    return shortcut
+      ? shortcut(text, bound)
+      : db.getExecutor().executeQuery({ sql: text, query, queryId, parameters: bound });
   }
 
-  run.first = async (db, values) => (await run(db, values))[0];
+  const run = async (db, values) => (await execute(db, values)).rows;
+  run.first = async (db, values) => (await execute(db, values)).rows[0];
   return run;
 }
 
@@ -70,6 +78,34 @@ export function preparedForRows(columns, build) {
       }
     }
     return returned;
+  };
+}
+
+// Like `prepared`, for a list of any length: `build(db, ids, values)` is compiled for a few lengths.
+export function preparedForIds(build) {
+  const batches = BATCH_SIZES.map((size) => {
+    // A shorter list is filled up with its first id.
+    const id = (index) => sql.val(new Slot(({ ids }) => ids[index] ?? ids[0]));
+    const ids = Array.from({ length: size }, (_, index) => id(index));
+    return {
+      size,
+      run: prepared((db) =>
+        build(
+          db,
+          ids,
+          slots(({ values }) => values),
+        ),
+      ),
+    };
+  });
+
+  return async (db, allIds, values) => {
+    const rows = [];
+    for (const ids of chunked(allIds, BATCH_SIZES[0])) {
+      const { run } = batches.findLast(({ size }) => size >= ids.length);
+      rows.push(...(await run(db, { ids, values })));
+    }
+    return rows;
   };
 }
 

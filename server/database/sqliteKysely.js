@@ -1,6 +1,7 @@
 // Kysely on one better-sqlite3 connection, with statements prepared once and rows built the quick way.
 import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { shortcuts } from './prepared.js';
 
 const STATEMENTS_KEPT = 400;
 
@@ -51,5 +52,7 @@ export function kyselyOver(execute) {
     createDriver = () => driver;
     createQueryCompiler = () => new PlannedOnceCompiler();
   }
-  return new Kysely({ dialect: new Dialect() });
+  const db = new Kysely({ dialect: new Dialect() });
+  shortcuts.set(db, execute);
+  return db;
 }

@@ -12,17 +12,17 @@ import { findStanding } from '../ledger/standings.js';
 import { questionWithAnswer, todaysQuestion } from '../questions/answers.js';
 import { dayIn } from '../time.js';
 
-async function readHome(request) {
-  const context = { ...request, standing: await findStanding(request.db, request.me.id) };
+async function readHome(context) {
+  context.standing = await findStanding(context.db, context.me.id);
   const yesterday = addDays(dayIn(context.me.timezone, context.now), -1);
-  return {
-    me: await readProfile(context),
-    question: await todaysQuestion(context),
-    goal: await currentGoal(context),
-    challenges: await activeChallenges(context),
-    newBadges: await unseenBadges(context),
-    recentActivities: (await listActivities(context, { from: yesterday, limit: LIMITS.pageRows })).items,
-  };
+  const [me, question, goal, challenges, recent] = await Promise.all([
+    readProfile(context),
+    todaysQuestion(context),
+    currentGoal(context),
+    activeChallenges(context),
+    listActivities(context, { from: yesterday, limit: LIMITS.pageRows }),
+  ]);
+  return { me, question, goal, challenges, newBadges: unseenBadges(context), recentActivities: recent.items };
 }
 
 export default [

@@ -13,8 +13,8 @@ export const jsonSchema = (shape, io) =>
 const direct = (route, context) => route.handler(context);
 
 async function write(route, context) {
-  const prepared = await route.prepare?.(context);
-  return transact({ ...context, prepared }, async (inside) => {
+  context.prepared = await route.prepare?.(context);
+  return transact(context, async (inside) => {
     inside.standing = await lockStanding(inside.db, inside.me.id);
     const result = await once(inside, () => route.handler(inside));
     return route.present ? route.present(inside, result) : result;

@@ -17,10 +17,13 @@ function plainWording(issue) {
   return 'is not valid';
 }
 
+// zod copies these and sets `async`, which is several times quicker when it is already there.
+const WORDING = { error: plainWording, async: false };
+
 export const validatorCompiler =
   ({ schema, httpPart }) =>
   (input) => {
-    const result = schema.safeParse(input ?? {}, { error: plainWording });
+    const result = schema.safeParse(input ?? {}, WORDING);
     if (result.success) return { value: result.data };
 
     const fields = {};

@@ -1,11 +1,9 @@
 // Reads the people on a challenge's board.
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { countingTeam, takesPartOpenly } from '../challenges/results.js';
-import { chunked } from '../chunked.js';
-import { prepared } from '../database/prepared.js';
+import { prepared, preparedForIds } from '../database/prepared.js';
 
 const PEOPLE_PER_READ = 2000;
-const IDS_PER_READ = 16;
 
 const participants = (db, { challengeId }) =>
   db
@@ -47,22 +45,10 @@ export async function* everyoneOn(db, { id: challengeId, status, opensAt }) {
   }
 }
 
-// A fixed number of ids keeps this one prepared statement.
-const POSITIONS = Array.from({ length: IDS_PER_READ }, (_, position) => position);
-const selectSome = prepared((db, values) =>
-  onRunningBoard(db, values).where(
-    'participations.userId',
-    'in',
-    POSITIONS.map((position) => values[position]),
-  ),
+const selectSome = preparedForIds((db, userIds, values) =>
+  onRunningBoard(db, values).where('participations.userId', 'in', userIds),
 );
 
 // Leaves out whoever is no longer on the board.
-export async function someOn(db, { id: challengeId, opensAt }, userIds) {
-  const people = [];
-  for (const ids of chunked(userIds, IDS_PER_READ)) {
-    const padded = POSITIONS.map((position) => ids[position] ?? ids[0]);
-    people.push(...(await selectSome(db, { ...padded, challengeId, opensAt })));
-  }
-  return people;
-}
+export const someOn = (db, { id: challengeId, opensAt }, userIds) =>
+  selectSome(db, userIds, { challengeId, opensAt });
