@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { badValues, fileDamage, usualTrouble } from '../testing/badValues.js';
-import { describedRoutes, EVERY_ROUTE, tryRoute } from '../testing/everyRoute.js';
+import { describedRoutes, EVERY_ROUTE, rightfulCaller, tryRoute } from '../testing/everyRoute.js';
 import { assertTotalsEqualRecount } from '../testing/recount.js';
 import { setScene } from '../testing/scene.js';
 import { serverFor } from '../testing/testServer.js';
@@ -62,8 +62,6 @@ function trialsFor(fields, ids) {
     ];
   });
 }
-
-const rightfulCaller = (expected) => ['employee', 'manager', 'admin'].find((name) => expected[name] < 300);
 
 async function idsIn({ employee, manager, admin, team, make }, server) {
   const records = [await make.typed(), await make.entry(), await make.imported(), await make.reward()];

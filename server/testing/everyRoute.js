@@ -161,6 +161,9 @@ export const EVERY_ROUTE = {
   'POST /auth/sign-out': [signedIn(204)],
 };
 
+export const rightfulCaller = (expected) =>
+  ['employee', 'manager', 'admin'].find((name) => expected[name] < 300);
+
 // The operations in /openapi.json, named as above.
 export async function describedRoutes(server) {
   const { paths } = await server.stranger.get('/openapi.json');
