@@ -37,15 +37,20 @@ const codeMail = (to, code) => ({
   ].join('\n'),
 });
 
-export async function startSignIn(context, email) {
-  const { server, now } = context;
-  const user = await context.db
+async function accountOf(db, email) {
+  const user = await db
     .selectFrom('users')
     .select('id')
     .where('email', '=', email)
     .where('active', '=', 1)
     .executeTakeFirst();
   if (!user) throw refusal('no_org');
+  return user;
+}
+
+export async function startSignIn(context, email) {
+  const { server, now } = context;
+  const user = await accountOf(context.db, email);
   if (skipsCode(context)) {
     return {
       token: await server.database.write((db) => openVerifiedSession(db, user.id, now)),
@@ -57,6 +62,8 @@ export async function startSignIn(context, email) {
   const code = newCode();
   await server.database.write(async (db) => {
     await lockStanding(db, user.id);
+    // An admin may have changed the account's email since, and the old address must get no code.
+    if ((await accountOf(db, email)).id !== user.id) throw refusal('no_org');
     const countCode = await checkCap(db, CODES_SENT, { userId: user.id, now });
     await countCode();
     const expiresAt = now + CODE_MINUTES * MINUTE_MS;

@@ -40,6 +40,21 @@ test('an email that no employer added gets no_org and no mail', async (t) => {
   assert.deepEqual(server.mails, []);
 });
 
+test('a code asked for while the email is being corrected opens nothing', async (t) => {
+  const server = await serverFor(t);
+  const { id, email } = await server.invite();
+  const { write } = server.database;
+  // The correction gets in just ahead of the sign-in's own write.
+  server.database.write = async (work) => {
+    server.database.write = write;
+    await server.admin.patch(`/users/${id}`, { email: 'rightful.owner@example.com' });
+    return write(work);
+  };
+
+  assert.equal((await server.stranger.try.post('/auth/start', { email })).body.code, 'no_org');
+  assert.deepEqual(server.mails, []);
+});
+
 test('a code works once, for ten minutes, with its own token', async (t) => {
   const server = await serverFor(t);
   const [first, second] = [await start(server, server.admin.email), await start(server, server.admin.email)];
