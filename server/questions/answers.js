@@ -9,7 +9,7 @@ import { prepared, takeInserted } from '../database/prepared.js';
 import { refusal, refuseProblems } from '../errors.js';
 import { findActivity, newActivityRow, ofType, startingAt } from '../ledger/activityRows.js';
 import { dayIn, endOfDayIn, instantIn } from '../time.js';
-import { findStored, questionsBetween, storeQuestion } from './questions.js';
+import { findStored, holdQuestion, questionsBetween } from './questions.js';
 
 export const question = z.object({
   id: z.string(),
@@ -50,6 +50,8 @@ export async function todaysQuestion(context) {
   return { ...asked, answer: await ownAnswer(context, asked.id) };
 }
 
+const questionGone = () => refusal('not_found', 'That question has closed or been replaced.');
+
 async function findAnswerable(context, id) {
   const { me, now } = context;
   const today = dayIn(me.timezone, now);
@@ -61,7 +63,7 @@ async function findAnswerable(context, id) {
   const asked = recent.find((candidate) => candidate.id === id);
   if (asked && now <= endOfDayIn(me.timezone, asked.date) + LIMITS.lateAnswerHours * HOUR_MS) return asked;
   if (asked || (await findStored(context, id))) throw refusal('question_closed');
-  throw refusal('not_found', 'That question has closed or been replaced.');
+  throw questionGone();
 }
 
 // The answer's instant, written so that its date is the question's.
@@ -110,7 +112,7 @@ export async function saveAnswer(context) {
   const earlier = await ownAnswer(context, asked.id);
   const id = earlier?.id ?? randomUUID();
 
-  if (asked.builtIn) await storeQuestion(context.db, asked);
+  if (!(await holdQuestion(context.db, asked))) throw questionGone();
   await storeAnswer(context, asked, { id, answeredAt: start.startedAt });
   if (earlier) return unchanged(await findActivity(context, id));
   return saveActivityRow(

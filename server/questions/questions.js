@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { addDays, daysBetween } from '#rules/days';
 import { questionProblems } from '#rules/questions';
+import { isPostgres, locking } from '../database/dialect.js';
 import { prepared } from '../database/prepared.js';
 import { found, refusal, refuseProblems } from '../errors.js';
-import { dayIn } from '../time.js';
 import { builtInQuestion } from './rotation.js';
 
 // Deriving an id costs more than the rest of Home's question.
@@ -33,13 +33,23 @@ export async function questionsBetween({ db, me: { orgId } }, from, to) {
 }
 
 // Gives nothing when the day already has a stored question.
-export const storeQuestion = (db, { id, orgId, date, text, kind, options }) =>
+const storeQuestion = (db, { id, orgId, date, text, kind, options }) =>
   db
     .insertInto('questions')
     .values({ id, orgId, date, text, kind, options: JSON.stringify(options) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
+
+const storedId = (db, id) => db.selectFrom('questions').select('id').where('id', '=', id);
+
+// Keeps a question from being replaced until the write ends. Gives nothing if it just has been.
+export async function holdQuestion(db, question) {
+  if (question.builtIn) await storeQuestion(db, question);
+  return storedId(db, question.id)
+    .$if(isPostgres(db), (select) => select.forShare())
+    .executeTakeFirst();
+}
 
 export const findStored = ({ db, me }, id) =>
   db
@@ -53,6 +63,7 @@ const answeredAlready = () =>
   refusal('locked', "People have answered that day's question, so it can't be changed.");
 
 async function removeUnanswered(db, id) {
+  await locking(db, storedId(db, id)).execute();
   if (await db.selectFrom('answers').select('id').where('questionId', '=', id).limit(1).executeTakeFirst())
     throw answeredAlready();
   await db.deleteFrom('questions').where('id', '=', id).execute();
@@ -60,9 +71,8 @@ async function removeUnanswered(db, id) {
 
 // A new id, so that an answer still queued for the old wording can't land on the new.
 export async function setQuestion(context) {
-  const { db, me, now, body } = context;
+  const { db, me, body } = context;
   refuseProblems(questionProblems(body));
-  if (body.date < dayIn(me.orgTimezone, now)) refuseProblems({ date: 'Choose today or a later date.' });
 
   const [current] = await selectBetween(db, { orgId: me.orgId, from: body.date, to: body.date });
   if (current) await removeUnanswered(db, current.id);

@@ -85,3 +85,26 @@ test("an admin's question replaces the day's until someone answers", async (t) =
     [false, true],
   );
 });
+
+test('a question can be set for a day that has ended for the organisation but not for all its people', async (t) => {
+  const { admin } = await serverFor(t, { now: '2027-01-14T02:00:00Z' });
+  await admin.patch('/me', { timezone: 'America/Los_Angeles' });
+  const { id } = await admin.post('/questions', SCALE);
+  assert.equal((await admin.post('/answers', { questionId: id, value: 4 })).earned.xp, 5);
+});
+
+test('of an answer and a change of its question at once, one is saved and the other refused', async (t) => {
+  const { admin, addPerson, clock } = await serverFor(t);
+  const person = await addPerson();
+  for (let round = 0; round < 20; round += 1) {
+    const { date } = await admin.get('/questions/today');
+    if (round % 2) await admin.post('/questions', { ...SCALE, date });
+    const { id: questionId, options } = await person.get('/questions/today');
+    const replies = await Promise.all([
+      person.try.post('/answers', { questionId, value: options[0] ?? 4 }),
+      admin.try.post('/questions', { ...SCALE, date }),
+    ]);
+    assert.match(replies.map(({ status }) => status).join(), /^(200,409|404,200)$/);
+    clock.advance(DAY_MS);
+  }
+});
