@@ -43,7 +43,7 @@ test('a team of five that includes the viewer shows nothing to them, and shows t
   assert.equal((await admin.get(path)).averageScore, 4);
 });
 
-test('activity covers 7 and 30 days, without the viewer or deactivated people', async (t) => {
+test('activity covers 7 and 30 days, without the viewer or someone deactivated on their first day', async (t) => {
   const { admin, manager, members, figures } = await teamOf(t, 6);
   const logOn = (person, day) => person.log({ startedAt: `${day}T09:00:00Z` });
   await logOn(members[0], '2027-01-13');
@@ -57,6 +57,33 @@ test('activity covers 7 and 30 days, without the viewer or deactivated people', 
 
   const { activePercent, activitiesPerPerson7, activitiesPerPerson30 } = await figures();
   assert.deepEqual([activePercent, activitiesPerPerson7, activitiesPerPerson30], [20, 0.4, 0.8]);
+});
+
+test('moving or deactivating someone never shows what they logged', async (t) => {
+  const { admin, members, addPerson, addTeam, ask, answer, clock, figures } = await teamOf(t, 6);
+  const outsider = await addPerson({ teamId: (await addTeam('Legal')).id });
+  const [mover, leaver, stayer] = members;
+  for (const person of [outsider, outsider, outsider, mover, mover, leaver, stayer]) await person.log();
+  await answer(await ask(), [outsider, mover], 3);
+  clock.advance(DAY_MS);
+  const move = (person, teamId) => admin.patch(`/users/${person.id}`, { teamId });
+  const shown = async () => {
+    const { activePercent, activitiesPerPerson7, activitiesPerPerson30, responseRate } = await figures();
+    return [activePercent, activitiesPerPerson7, activitiesPerPerson30, responseRate];
+  };
+  assert.deepEqual(await shown(), [50, 0.8, 0.8, 8]);
+
+  // The same three people and five activities, now out of seven people.
+  await move(outsider, stayer.teamId);
+  assert.deepEqual(await shown(), [43, 0.7, 0.7, 8]);
+  await move(mover, null);
+  await admin.patch(`/users/${leaver.id}`, { active: false });
+  await mover.log();
+  assert.deepEqual(await shown(), [43, 0.7, 0.7, 8]);
+
+  clock.advance(7 * DAY_MS);
+  await outsider.log();
+  assert.deepEqual(await shown(), [20, 0.2, 0.9, 2]);
 });
 
 test('the response rate is of the questions asked since each person was added', async (t) => {
