@@ -11,6 +11,8 @@ export const normalEmail = (text) => text.trim().toLowerCase();
 
 export const isEmail = (text) => text.length <= LONGEST_EMAIL && EMAIL.test(text);
 
+export const nameFromEmail = (email) => email.split('@')[0].slice(0, LIMITS.nameCharacters);
+
 // One spelling for names that look the same: composed accents and single spaces.
 export const tidyName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 

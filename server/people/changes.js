@@ -1,5 +1,5 @@
 // Adds and edits one person.
-import { normalEmail, personProblems, tidyName } from '#rules/people';
+import { nameFromEmail, normalEmail, personProblems, tidyName } from '#rules/people';
 import { addPeople, nameKeyOf, recordTeamMoves } from '../account/enrol.js';
 import { endSessions } from '../auth/sessions.js';
 import { found, refuseProblems } from '../errors.js';
@@ -59,7 +59,8 @@ export async function createPerson(context) {
   const fields = checkedFields(context.body);
   await lockStaff(context);
   await checkPlace(context, fields);
-  const [added] = await addPeople(context, context.me.orgId, [fields]);
+  const displayName = fields.displayName ?? nameFromEmail(fields.email);
+  const [added] = await addPeople(context, context.me.orgId, [{ ...fields, displayName }]);
   if (!added) refuseTakenEmail();
   announceChange(context);
   return findPerson(context, added.id);

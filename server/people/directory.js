@@ -1,6 +1,7 @@
 // Reads people as an admin sees them: who they are in the organisation, and nothing that they have logged.
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { instantAt } from '#rules/days';
 import { role } from '../http/shapes.js';
 import { countOf, matching, pageByName } from './lists.js';
 
@@ -19,6 +20,7 @@ export const person = z.object({
   active: z.boolean(),
   hasSignedIn: z.boolean(),
   status,
+  createdAt: z.string(),
 });
 
 export const STATUS = sql`case
@@ -39,10 +41,15 @@ export const peopleOf = ({ db, me }) =>
       'users.managerId',
       'managers.displayName as managerName',
     ])
-    .select(['users.signedInAt', STATUS.as('status')])
+    .select(['users.createdAt', 'users.signedInAt', STATUS.as('status')])
     .where('users.orgId', '=', me.orgId);
 
-const present = (row) => ({ ...row, active: row.active === 1, hasSignedIn: row.signedInAt !== null });
+const present = (row) => ({
+  ...row,
+  active: row.active === 1,
+  hasSignedIn: row.signedInAt !== null,
+  createdAt: instantAt(row.createdAt),
+});
 
 export async function findPerson(context, id) {
   const row = await peopleOf(context).where('users.id', '=', id).executeTakeFirst();

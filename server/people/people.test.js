@@ -27,11 +27,21 @@ test('a person who is added can sign in, and is not mailed before that', async (
     managerId: admin.id,
     managerName: admin.displayName,
     active: true,
+    createdAt: '2027-01-13T12:00:00+00:00',
     hasSignedIn: false,
     status: 'uninvited',
   });
   assert.deepEqual(mails, []);
   assert.equal((await stranger.try.post('/auth/start', { email: ada.email })).status, 200);
+});
+
+test('an email is enough to add someone, and an edit without a name keeps theirs', async (t) => {
+  const { admin } = await serverFor(t);
+  const { id, displayName, role, createdAt } = await admin.post('/users', {
+    email: 'Ada.Okafor@example.com',
+  });
+  assert.deepEqual([displayName, role, createdAt], ['ada.okafor', 'employee', '2027-01-13T12:00:00+00:00']);
+  assert.equal((await admin.patch(`/users/${id}`, { email: 'ada@example.com' })).displayName, 'ada.okafor');
 });
 
 test('each bad field is named, and an email is unique on the whole server', async (t) => {

@@ -13,7 +13,7 @@ const typed = text(2000);
 const teamFields = z.object({ name: typed });
 const personFields = z.object({
   email: typed,
-  displayName: typed,
+  displayName: typed.optional().describe('For someone new, the start of their email unless given'),
   role: role.optional(),
   teamId: id.nullish(),
   managerId: id.nullish(),
