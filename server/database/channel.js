@@ -55,6 +55,8 @@ export async function openChannel(settings, { onMessage, onGap }) {
   }
 
   await connect();
+  // This process may replace one that died between a commit and its announcement.
+  await notify([{ gap: true }]);
   return {
     // Callers who arrive during one round trip share the next. Even an empty trip brings back
     // every notification that was sent before it.
