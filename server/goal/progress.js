@@ -45,10 +45,10 @@ export async function currentGoal(context) {
   const mine = row[GOAL_METRICS[row.metric]] ?? 0;
   const total = await companyTotal(context, row, mine);
   return {
-    ...row,
     total,
     percent: Math.min(100, Math.floor((total * 100) / row.target)),
     mine,
     sharePercent: total === 0 ? 0 : Math.round((mine * 1000) / total) / 10,
+    ...row,
   };
 }

@@ -5,7 +5,8 @@ export async function transact(context, work) {
   const result = await database.write((db) => {
     // A transaction that lost a deadlock is run again from the start.
     messages = [];
-    return work({ ...context, db, publish: (message) => messages.push(message) });
+    // A spread that adds fields is many times slower.
+    return work(Object.assign({}, context, { db, publish: (message) => messages.push(message) }));
   });
   await bus.publish(...messages);
   return result;

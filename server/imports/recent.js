@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { DAY_MS } from '#rules/days';
 import { LIMITS } from '#rules/limits';
 import { saveActivityRow, unchanged } from '../activities/log.js';
-import { activity, presentActivity } from '../activities/shapes.js';
+import { activity, presentActivity, SHOWN_COLUMNS } from '../activities/shapes.js';
 import { prepared } from '../database/prepared.js';
 import { found, refusal } from '../errors.js';
 import { readCursor, toPage } from '../http/paging.js';
@@ -24,7 +24,7 @@ const selectPage = prepared((db, { userId, since, endedAt, id, limit }) =>
     .leftJoin('activities as other', (join) =>
       join.onRef('other.userId', '=', 'own.userId').onRef('other.id', '=', 'own.skippedFor'),
     )
-    .selectAll('own')
+    .select([...SHOWN_COLUMNS, 'skipped', 'skippedFor', 'deletedAt'].map((column) => `own.${column}`))
     .select(['other.typeId as otherTypeId', 'other.source as otherSource', 'other.origin as otherOrigin'])
     .where('own.userId', '=', userId)
     .where('own.source', '=', 'health')
@@ -40,11 +40,15 @@ function statusOf(row) {
   return row.skipped === 'deleted' ? 'copy-of-deleted' : (row.skipped ?? 'counted');
 }
 
-const present = (row) => ({
-  ...presentActivity(row),
-  status: statusOf(row),
-  keptOutBy: row.skippedFor && { typeId: row.otherTypeId, source: row.otherSource, origin: row.otherOrigin },
-});
+const present = (row) =>
+  Object.assign(presentActivity(row), {
+    status: statusOf(row),
+    keptOutBy: row.skippedFor && {
+      typeId: row.otherTypeId,
+      source: row.otherSource,
+      origin: row.otherOrigin,
+    },
+  });
 
 export async function listRecent({ db, me, now, query: { cursor, limit } }) {
   const [endedAt, id] = readCursor(cursor, cursorKey) ?? [Number.MAX_SAFE_INTEGER, ''];

@@ -145,6 +145,6 @@ export class Ranking {
     const position = positionOf(person);
     if (position < 0) return null;
     const row = rowOf(entries()[position]);
-    return { ...row, gap: row.rank > 1 ? gapBetween(row, rowOf(entries()[row.rank - 2])) : null };
+    return { gap: row.rank > 1 ? gapBetween(row, rowOf(entries()[row.rank - 2])) : null, ...row };
   }
 }

@@ -15,4 +15,4 @@ export const outcome = z.object({
 export const NOTHING_EARNED = { earned: { xp: 0, points: 0 }, levelledUp: false, challenges: [], badges: [] };
 
 // A route's `present` step. The profile is left out of receipts, so a replay never brings back an old one.
-export const withProfile = async (context, result) => ({ ...result, me: await readProfile(context) });
+export const withProfile = async (context, result) => ({ me: await readProfile(context), ...result });

@@ -36,5 +36,5 @@ export async function addToPeriods({ db, me }, days) {
     days.map(({ day, change }) => ({ userId: me.id, day, pointsPerXp: me.pointsPerXp, ...change })),
   );
   const rates = new Map(stored.map(({ day, pointsPerXp }) => [day, pointsPerXp]));
-  return days.map((settled) => ({ ...settled, pointsPerXp: rates.get(settled.day) }));
+  return days.map((settled) => ({ pointsPerXp: rates.get(settled.day), ...settled }));
 }

@@ -47,7 +47,7 @@ export async function ownAnswer({ db, me }, questionId) {
 export async function todaysQuestion(context) {
   const today = dayIn(context.me.timezone, context.now);
   const [asked] = await questionsBetween(context, today, today);
-  return { ...asked, answer: await ownAnswer(context, asked.id) };
+  return { answer: await ownAnswer(context, asked.id), ...asked };
 }
 
 const questionGone = () => refusal('not_found', 'That question has closed or been replaced.');

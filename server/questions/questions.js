@@ -28,7 +28,7 @@ export async function questionsBetween({ db, me: { orgId } }, from, to) {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => {
     const builtIn = builtInOn(orgId, addDays(from, index));
     const row = rows.find(({ date }) => date === builtIn.date);
-    return { ...(row ? fromRow(row) : builtIn), builtIn: !row || row.id === builtIn.id };
+    return { builtIn: !row || row.id === builtIn.id, ...(row ? fromRow(row) : builtIn) };
   });
 }
 
