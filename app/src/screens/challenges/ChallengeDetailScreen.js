@@ -1,4 +1,5 @@
 // One challenge: where the person stands in it, its tasks and its board, and joining or running it.
+import { hasEnded } from '@wellbeing/rules/challenges/schedule';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
@@ -9,6 +10,7 @@ import DayByDay from './components/DayByDay';
 import FinishMoment from './components/FinishMoment';
 import JoinButton from './components/JoinButton';
 import OrganiserActions from './components/OrganiserActions';
+import OwnResult from './components/OwnResult';
 import PartsCard from './components/PartsCard';
 import PhaseNotice from './components/PhaseNotice';
 import TakingPart from './components/TakingPart';
@@ -20,6 +22,7 @@ function renderChallenge(challenge) {
   return (
     <>
       <ChallengeHero challenge={challenge} />
+      {mine && hasEnded(phase) && <OwnResult challenge={challenge} />}
       <PhaseNotice challenge={challenge} />
       {description ? <Text variant="reading">{description}</Text> : null}
       <PartsCard challenge={challenge} />

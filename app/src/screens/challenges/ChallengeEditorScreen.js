@@ -1,4 +1,5 @@
 // The one editor: a new challenge from a template, an earlier one run `again`, or changes to the one with `id`.
+// A link may suggest a new one's `teamId` and `teamName`.
 import { fromTemplate, runAgain } from '@wellbeing/rules/challenges/templates';
 import { localDay } from '@wellbeing/rules/days';
 import { useState } from 'react';
@@ -21,7 +22,7 @@ function obstacleTo(me, saved) {
 }
 
 export default function ChallengeEditorScreen({ route }) {
-  const { id, again } = route.params ?? {};
+  const { id, again, ...suggested } = route.params ?? {};
   const me = useMe();
   const sourceId = id ?? again;
   const query = useServerData(sourceId ? `/challenges/${sourceId}` : null);
@@ -41,7 +42,7 @@ export default function ChallengeEditorScreen({ route }) {
   if (id) return <EditorForm title={title} start={source} saved={source} />;
 
   const today = localDay(new Date());
-  const { teamId, teamName } = me.role === 'manager' ? me : (source ?? {});
+  const { teamId, teamName } = me.role === 'manager' ? me : (source ?? (suggested.teamName ? suggested : {}));
   const start = { ...(source ? runAgain(source, today) : fromTemplate(template, today)), teamId, teamName };
   return <EditorForm title={title} start={start} onRestart={template && (() => setTemplate(null))} />;
 }

@@ -29,7 +29,8 @@ export function followChallenges() {
     const requests = queries
       .filter((query) => query.isActive())
       .reduce((sum, query) => sum + requestsFor(query), 0);
-    await queryClient.invalidateQueries(filter, { cancelRefetch: false });
+    queryClient.invalidateQueries({ ...filter, type: 'inactive', refetchType: 'none' });
+    await queryClient.refetchQueries({ ...filter, type: 'active' }, { cancelRefetch: false });
     if (requests > 0) await rest(requests * REST_PER_REQUEST_MS);
     return true;
   });
@@ -49,11 +50,7 @@ export function followChallenges() {
   function onEvent({ type, challengeId }) {
     const path = `${CHALLENGES}/${challengeId}`;
     if (type === 'progress.updated') fetchAgain(CHALLENGES, HOME);
-    if (type === 'leaderboard.updated') {
-      fetchAgain(`${path}/leaderboard`, `${path}/summary`);
-      // An edit sends this event too, but so rarely that the challenge itself can wait until it is next opened.
-      queryClient.invalidateQueries({ queryKey: [path], refetchType: 'none' });
-    }
+    if (type === 'leaderboard.updated') fetchAgain(`${path}/leaderboard`, `${path}/summary`);
   }
 
   return keepSocketOpen({ onOpen, onEvent });

@@ -37,7 +37,7 @@ export default function JoinButton({ challenge }) {
         }
       >
         <Text variant="reading">
-          What you do from {challenge.phase === 'upcoming' ? 'its first day' : 'now on'} counts toward it.
+          What you do from {challenge.phase === 'upcoming' ? 'its first day' : 'now on'} counts.
         </Text>
         <Text>
           The leaderboard shows your name, team, progress and active days. It never shows what you did or

@@ -1,0 +1,128 @@
+// Finding, joining and following a challenge in a browser.
+import { writeJournal } from '../server/testing/challenges.js';
+import { dayFromToday, expectPercent, pageOf, place, runningChallenge } from './support/challenges.js';
+import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
+import { button, expectEarned, openForm } from './support/logging.js';
+
+test('Acceptance 5: Buddy toggle doubles challenge minutes only', async ({ page, server }) => {
+  await runningChallenge(server.admin);
+  await signIn(page, await server.addPerson());
+  await page.getByRole('button', { name: /^No challenges joined/ }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Keep moving/ }).click();
+  await button(page, 'Join').click();
+  await expectAccessible(page);
+  await button(page, 'Join the challenge').click();
+  await expectPercent(page, 'Body part', 0);
+  await button(page, 'Back').click();
+
+  await openForm(page, 'Walking');
+  await page.getByRole('textbox', { name: 'Duration' }).fill('20');
+  await page.getByRole('switch', { name: 'Buddy workout' }).click();
+  await button(page, 'Save').click();
+  await expectEarned(page, { xp: 40, points: 4 });
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Keep moving 0% to 40% +40 Body minutes' }).click();
+  await expectPercent(page, 'Body part', 40);
+  await expect(page.getByText('60 more Body minutes · 7 a day')).toBeVisible();
+});
+
+test('Acceptance 6: Progress averages all parts', async ({ page, server }) => {
+  const challenge = await runningChallenge(server.admin, {
+    targets: { bodyMin: 100, mindMin: 30, spiritCount: 2 },
+    tasks: ['Stretch', 'Drink water'].map((prompt) => ({ prompt, answerKind: 'tick' })),
+  });
+  const me = await server.addPerson();
+  await challenge.join(me);
+  await me.log({ minutes: 100 });
+  await writeJournal(me, dayFromToday(0));
+
+  await signIn(page, me, pageOf(challenge));
+  await page.getByRole('checkbox', { name: /^Stretch/ }).click();
+  const percents = {
+    'Body part': 100,
+    'Mind part': 0,
+    'Spirit part': 50,
+    'Tasks part': 50,
+    'Your progress': 50,
+  };
+  for (const [name, percent] of Object.entries(percents)) await expectPercent(page, name, percent);
+  await expect(page.getByText('+100 Body minutes · +1 journal entry · +1 task')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await expect(
+    page.getByRole('button', { name: /^Keep moving.* 50% 30 more Mind minutes, and 2 other parts/ }),
+  ).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('each activity says whether it counted, and why not', async ({ page, server }) => {
+  const challenge = await runningChallenge(server.admin);
+  const me = await server.addPerson();
+  await me.log({ typeId: 'running' });
+  await challenge.join(me);
+  await me.log({ minutes: 15, buddy: true });
+
+  await signIn(page, me, pageOf(challenge));
+  await page.getByRole('button', { name: /^What counted/ }).click();
+  await expect(page.getByRole('button', { name: /^Walking.*doubled \+30 Body minutes/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Running.*from before you joined/ }).click();
+  await expect(
+    page.getByRole('button', { name: 'Keep moving Not counted. It is from before you joined.' }),
+  ).toBeVisible();
+});
+
+test('someone joins privately, comes onto the board, leaves, and rejoins with their progress', async ({
+  page,
+  server,
+}) => {
+  const challenge = await runningChallenge(server.admin);
+  const me = await server.addPerson({ displayName: 'Ada' });
+  const privately = page.getByRole('switch', { name: 'Take part privately' });
+  await signIn(page, me, pageOf(challenge));
+  await button(page, 'Join').click();
+  await privately.click();
+  await button(page, 'Join privately').click();
+  await expectPercent(page, 'Your progress', 0);
+  await me.log({ minutes: 30 });
+  await expectPercent(page, 'Your progress', 30);
+  expect((await challenge.board(server.admin)).items).toEqual([]);
+
+  await privately.click();
+  await expect(place(page, '1st, Ada, you, 30%')).toBeVisible();
+
+  await button(page, 'Leave the challenge').click();
+  await button(page, 'Leave').click();
+  await expect(page.getByText('Nobody is on it yet')).toBeVisible();
+  await button(page, 'Join').click();
+  await button(page, 'Join the challenge').click();
+  await expectPercent(page, 'Your progress', 30);
+});
+
+test('joining offline says that it needs a connection', async ({ page, server }) => {
+  const challenge = await runningChallenge(server.admin);
+  await signIn(page, await server.addPerson(), pageOf(challenge));
+  await button(page, 'Join').click();
+  await goOffline(page);
+  await button(page, 'Join the challenge').click();
+  await expect(page.getByText("You're offline, and this needs a connection.")).toBeVisible();
+});
+
+test('Home makes two requests, even for someone in a challenge', async ({ page, server }) => {
+  const me = await server.addPerson();
+  await me.patch('/me', { timezone: 'Europe/London' });
+  await (await runningChallenge(server.admin)).join(me);
+  const paths = [];
+  page.on(
+    'request',
+    (request) => request.resourceType() === 'fetch' && paths.push(new URL(request.url()).pathname),
+  );
+  const connecting = page.waitForEvent('websocket');
+  await signIn(page, me);
+  await connecting;
+  await goOffline(page);
+  expect(paths).toEqual(['/home', '/auth/ticket']);
+});
