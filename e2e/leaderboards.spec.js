@@ -27,9 +27,9 @@ test("one person's save moves another's open leaderboard, also after the server 
   await expect(place(page, '1st, Ben, 30%')).toBeVisible();
   await expect(ownPlace(page)).toContainText('10% behind 1st');
 
-  // This walk is announced while nobody is listening.
+  // A server that has missed events closes its sockets. The next walk is announced while Ada can't reconnect.
   await page.route('**/auth/ticket', (route) => route.abort());
-  for (const socket of server.app().websocketServer.clients) socket.close();
+  await server.app().parts.bus.publish({ type: 'bus.gap' });
   await expect(page.getByText(/^As of \d\d:\d\d$/)).toBeVisible();
   await ben.log({ minutes: 10 });
   await page.waitForEvent('requestfailed');

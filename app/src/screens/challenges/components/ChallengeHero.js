@@ -12,31 +12,31 @@ import { audienceOf, timingOf } from '../wording';
 export default function ChallengeHero({ challenge }) {
   const { title, startsAt, endsAt, mine } = challenge;
   return (
-    <Hero style={styles.hero}>
+    <Hero>
+      <Text variant="title" color={colors.white}>
+        {title}
+      </Text>
       <View style={layout.row}>
-        <View style={styles.words}>
-          <Text variant="title" color={colors.white}>
-            {title}
-          </Text>
+        <View style={styles.facts}>
           <Text color={colors.white}>{formatDayRange(startsAt, endsAt)}</Text>
+          <View style={mine ? styles.stacked : layout.wrap}>
+            <Pill onFill icon={Clock} label={timingOf(challenge)} />
+            <Pill onFill icon={Users} label={audienceOf(challenge)} />
+          </View>
         </View>
         {mine && (
-          <ProgressRing onFill label="Your progress" percent={mine.progress} size={104} stroke={9}>
+          <ProgressRing onFill label="Your progress" percent={mine.progress} size={100} stroke={9}>
             <Text variant="number" color={colors.white} allowFontScaling={false}>
               {mine.progress}%
             </Text>
           </ProgressRing>
         )}
       </View>
-      <View style={layout.wrap}>
-        <Pill onFill icon={Clock} label={timingOf(challenge)} />
-        <Pill onFill icon={Users} label={audienceOf(challenge)} />
-      </View>
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: space.md },
-  words: { ...layout.grow, gap: space.xs },
+  facts: { ...layout.grow, gap: space.md },
+  stacked: { gap: space.sm },
 });

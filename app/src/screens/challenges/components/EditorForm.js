@@ -13,9 +13,14 @@ import EditorBasics from './EditorBasics';
 import EditorTargets from './EditorTargets';
 import EditorTasks from './EditorTasks';
 
+function withTaskNumber([field, message]) {
+  const [list, index] = field.split('.');
+  return list === 'tasks' && index ? `Task ${Number(index) + 1}: ${message}` : message;
+}
+
 // The field at fault may be scrolled out of sight, so the first problem is repeated by the buttons.
 function summaryOf({ problems, refusal }) {
-  const messages = Object.values(problems);
+  const messages = Object.entries(problems).map(withTaskNumber);
   if (messages.length > 1) return `${messages[0]} (${messages.length - 1} more to fix)`;
   return messages[0] ?? refusal?.message;
 }

@@ -4,11 +4,11 @@ import { LIMITS } from '@wellbeing/rules/limits';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import ChipRow from '../../../components/ChipRow';
 import Field from '../../../components/Field';
 import Heading from '../../../components/Heading';
 import IconButton from '../../../components/IconButton';
 import { Plus, Trash2 } from '../../../components/icons';
+import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
 import { confirmDiscard } from '../../../hooks/useLeaveGuard';
 import { colors, space } from '../../../theme';
@@ -36,6 +36,7 @@ export default function EditorTasks({ values: { tasks }, problems, change, isLoc
     return (
       <View key={task.key} style={styles.task}>
         <TextField
+          multiline
           label={`Task ${number}`}
           placeholder="Something to do or to answer"
           value={task.prompt}
@@ -44,7 +45,7 @@ export default function EditorTasks({ values: { tasks }, problems, change, isLoc
           trailing={<IconButton icon={Trash2} label={`Remove task ${number}`} onPress={() => remove(task)} />}
           onChangeText={(prompt) => edit(task, { prompt })}
         />
-        <ChipRow
+        <SegmentedControl
           label={`Answer to task ${number}`}
           options={KINDS}
           value={task.answerKind}
@@ -68,5 +69,5 @@ export default function EditorTasks({ values: { tasks }, problems, change, isLoc
 
 const styles = StyleSheet.create({
   task: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  box: { paddingRight: space.xs },
+  box: { alignItems: 'flex-start', paddingRight: space.xs },
 });

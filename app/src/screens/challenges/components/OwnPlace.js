@@ -19,7 +19,13 @@ export default function OwnPlace({ challenge, view, row, isNearby, onNearby }) {
   if (!row) return <Text align="center">{absenceOf(challenge, view)}</Text>;
   return (
     <View testID="own-place" style={styles.place}>
-      <RankRow isOwn row={row} caption={gapText(row)} style={styles.row} />
+      <RankRow
+        isOwn
+        row={row}
+        name={view === 'team' ? 'Your team' : 'You'}
+        caption={gapText(row)}
+        style={styles.row}
+      />
       <IconButton
         icon={isNearby ? ChevronUp : LocateFixed}
         label={isNearby ? 'Back to the top' : 'Show my neighbours'}

@@ -2,7 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/Button';
+import LoadMore from '../../../components/LoadMore';
 import QueryState from '../../../components/QueryState';
 import Scroller from '../../../components/Scroller';
 import { layout, space } from '../../../theme';
@@ -35,16 +35,7 @@ export default function PagedList({ query, rows = query.items, header, lead, emp
           <QueryState query={query}>{() => (query.items.length === 0 ? empty : lead)}</QueryState>
         </View>
       }
-      ListFooterComponent={
-        query.hasNextPage && !isRefused ? (
-          <Button
-            variant="plain"
-            title="Show more"
-            busy={query.isFetchingNextPage}
-            onPress={query.loadMore}
-          />
-        ) : null
-      }
+      ListFooterComponent={isRefused ? null : <LoadMore query={query} />}
       onEndReached={onRequest ? undefined : query.loadMore}
       onEndReachedThreshold={1}
       refreshing={isPulled}

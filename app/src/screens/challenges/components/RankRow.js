@@ -8,7 +8,7 @@ import RankFrame from './RankFrame';
 
 const MEDALS = { 1: tones.warning, 2: tones.neutral, 3: tones.body };
 
-export default function RankRow({ row, isOwn, caption = captionOf(row), onPress, style }) {
+export default function RankRow({ row, isOwn, name, caption = captionOf(row), onPress, style }) {
   const medal = row.progress > 0 ? MEDALS[row.rank] : undefined;
   return (
     <RankFrame
@@ -25,8 +25,8 @@ export default function RankRow({ row, isOwn, caption = captionOf(row), onPress,
       </View>
       <View style={layout.grow}>
         <Text variant="label" color={colors.text}>
-          {row.name}
-          {isOwn && <Text tone="brand"> ({isTeam(row) ? 'your team' : 'you'})</Text>}
+          {name ?? row.name}
+          {isOwn && !name && <Text tone="brand"> ({isTeam(row) ? 'your team' : 'you'})</Text>}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </View>
