@@ -128,6 +128,14 @@ test('guided breathing is a Mind activity', async () => {
   assert.deepEqual({ xp, mindMinutes, bodyMinutes }, { xp: 10, mindMinutes: 5, bodyMinutes: 0 });
 });
 
+test('a breathing workout left running all day counts for 90 minutes', async () => {
+  const person = await addSyncingPerson(server);
+  const forgotten = workout('a', '01:00', '23:00', { typeId: 'breathing' });
+  assert.deepEqual(await person.sync(forgotten), ['imported']);
+  assert.deepEqual(await person.sync(forgotten), ['duplicate']);
+  assert.deepEqual([await person.minutes(), await person.xp()], [{ a: 90 }, 180]);
+});
+
 test('bad records are invalid, each with its reason, and never block the rest', async () => {
   const person = await addSyncingPerson(server);
   const cases = [

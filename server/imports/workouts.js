@@ -13,6 +13,9 @@ const EXTERNAL_ID_CHARACTERS = 200;
 
 const isWorkoutType = (id) => activityType(id).pillar === 'body' || id in SESSION_MINUTES;
 
+// Mind XP has no daily cap, so a watch that was left running is paid for the longest session at most.
+const mostSecondsOf = (id) => (id in SESSION_MINUTES ? SESSION_MINUTES.focus.max * 60 : Infinity);
+
 // A detail that makes no sense is dropped, because the workout itself still happened.
 export const workout = z.object({
   externalId: text(EXTERNAL_ID_CHARACTERS).min(1),
@@ -42,7 +45,8 @@ export function readWorkout(sent, now) {
   if (!data) return { externalId, reason: 'malformed' };
 
   const [startedAt, endedAt] = [Date.parse(data.startedAt), Date.parse(data.endedAt)];
-  const durationSec = Math.min(Math.floor(data.durationSec), Math.round((endedAt - startedAt) / 1000));
+  const spanSec = Math.round((endedAt - startedAt) / 1000);
+  const durationSec = Math.min(Math.floor(data.durationSec), spanSec, mostSecondsOf(data.typeId));
   const reason = reasonAgainst({ startedAt, endedAt, durationSec }, now);
   if (reason) return { externalId, reason };
 
