@@ -1,5 +1,5 @@
 // `wellbeing init`
-import { isEmail, normalEmail, settingsProblems, tidyName } from '#rules/people';
+import { isEmail, nameFromEmail, normalEmail, settingsProblems, tidyName } from '#rules/people';
 import { addOrganisation } from '../account/enrol.js';
 import { openDatabase } from '../database/open.js';
 import { readSettings } from '../settings.js';
@@ -16,7 +16,7 @@ export async function run({ data: dataDir, org, admin, adminName, timezone }) {
   const organisation = {
     name: tidyName(org),
     timezone,
-    admin: { email, displayName: tidyName(adminName ?? '') || email.split('@')[0] },
+    admin: { email, displayName: tidyName(adminName ?? '') || nameFromEmail(email) },
   };
   const database = await openDatabase({ ...readSettings(process.env), dataDir });
   await database
