@@ -69,6 +69,23 @@ test('bad input names its field and changes nothing', async (t) => {
   assert.deepEqual((await admin.get('/activities')).items, []);
 });
 
+test('a null in an optional field is read as leaving it out, and in a required one is refused', async (t) => {
+  const { admin } = await serverFor(t);
+  const { activity } = await admin.log({ buddy: null, distanceM: 900 });
+  assert.equal(activity.buddy, false);
+  const edited = await admin.patch(`/activities/${activity.id}`, { buddy: null, distanceM: null });
+  assert.equal(edited.activity.distanceM, null);
+  const { body } = await admin.try.post('/activities', admin.activity({ buddy: null, typeId: null }));
+  assert.deepEqual(body.fields, { typeId: 'typeId is required.' });
+});
+
+test('a time may leave out its seconds, or the colon in its offset', async (t) => {
+  const { admin } = await serverFor(t);
+  for (const startedAt of ['2027-01-12T23:30-08:00', '2027-01-12T23:30:00-0800']) {
+    assert.equal((await admin.log({ startedAt })).activity.startedAt, '2027-01-12T23:30:00-08:00');
+  }
+});
+
 test('request rates are limited for each person', async (t) => {
   const server = await serverFor(t, { settings: { requestsPerMinute: 3 } });
   for (let count = 0; count < 3; count += 1) await server.admin.get('/me');

@@ -24,8 +24,18 @@ export const month = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'must be a month such as 2027-01')
   .refine(inRange, OUT_OF_RANGE);
-export const instant = z.iso
-  .datetime({ offset: true, error: 'must be a time with its offset, such as 2027-01-31T08:30:00+01:00' })
+// ISO 8601 lets a time leave out its seconds, as Java does, and an offset its colon, as strftime does.
+const inFull = (value) =>
+  value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+export const instant = z
+  .string()
+  .overwrite(inFull)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'must be a time with its offset, such as 2027-01-31T08:30:00+01:00',
+    }),
+  )
   .refine(inRange, OUT_OF_RANGE)
   .refine((value) => !/[+-](1[5-9]|2\d):\d\d$/.test(value), 'has an offset that no time zone uses');
 export const timeZone = z.string().max(64).refine(isTimeZone, 'must be a time zone such as Europe/Berlin');

@@ -20,10 +20,23 @@ function plainWording(issue) {
 // zod copies these and sets `async`, which is several times quicker when it is already there.
 const WORDING = { error: plainWording, async: false };
 
+// Many clients write an absent field as null. Fields in which null means something accept it at once.
+function parse(schema, input) {
+  const result = schema.safeParse(input, WORDING);
+  if (result.success) return result;
+  const isNullField = ({ path }) => path.length === 1 && input[path[0]] === null;
+  const absent = result.error.issues.filter(isNullField).map(({ path }) => path[0]);
+  if (absent.length === 0) return result;
+  return parse(
+    schema,
+    Object.fromEntries(Object.entries(input).filter(([field]) => !absent.includes(field))),
+  );
+}
+
 export const validatorCompiler =
   ({ schema, httpPart }) =>
   (input) => {
-    const result = schema.safeParse(input ?? {}, WORDING);
+    const result = parse(schema, input ?? {});
     if (result.success) return { value: result.data };
 
     const fields = {};
