@@ -136,6 +136,23 @@ test('the lists part challenges into joined, available, ended and organised, a p
   assert.deepEqual(await titles(member, 'all'), ['next', 'joined', 'today', 'over']);
 });
 
+test('ticks and task counts show no progress of anyone private or deactivated', async (t) => {
+  const { server, admin } = await company(t);
+  const challenge = await addChallenge(admin, { tasks: [{ prompt: 'Stretch', answerKind: 'tick' }] });
+  const { id } = challenge.tasks[0];
+  const people = [];
+  for (const displayName of ['Open', 'Shy', 'Gone']) {
+    people.push(await addWalker(server, challenge, 0, { displayName }));
+    await people.at(-1).post(`/tasks/${id}/response`);
+  }
+  await challenge.join(people[1], { private: true });
+  await admin.patch(`/users/${people[2].id}`, { active: false });
+
+  assert.deepEqual((await admin.get(`${challenge.path}/summary`)).tasksDone, { [id]: 1 });
+  const { items } = await admin.get(`/tasks/${id}/responses`);
+  assert.deepEqual(items.map(({ name }) => name).sort(), ['Gone', 'Open']);
+});
+
 test("the organiser's figures, answers and export name nobody who takes part privately", async (t) => {
   const { server, admin, forSales } = await company(t);
   const challenge = await addChallenge(admin, { tasks: forSales.tasks });
@@ -149,7 +166,7 @@ test("the organiser's figures, answers and export name nobody who takes part pri
     joined: 2,
     private: 1,
     finished: 1,
-    tasksDone: { [challenge.tasks[0].id]: 2 },
+    tasksDone: { [challenge.tasks[0].id]: 1 },
   });
   const { items } = await admin.get(`${task}/responses`);
   assert.deepEqual(new Set(items.map(({ name }) => name)), new Set(['=Ada, "A"', null]));

@@ -33,7 +33,11 @@ async function summarise(context) {
     .executeTakeFirst();
   const tasks = await sharedResponses(db)
     .select(({ fn }) => ['taskId as id', fn.countAll().as('done')])
+    .innerJoin('users', 'users.id', 'participations.userId')
     .where('tasks.challengeId', '=', params.id)
+    .where('private', '=', 0)
+    // Someone deactivated after the results became final is still on the board.
+    .where((eb) => eb.or([eb('active', '=', 1), eb('finalOnBoard', '=', 1)]))
     .groupBy('taskId')
     .execute();
   return {
@@ -61,7 +65,9 @@ export default [
       joined: z.int(),
       private: z.int().describe('How many of those who joined are on no board'),
       finished: z.int().describe('Among those on the board'),
-      tasksDone: z.record(z.string(), z.int()).describe('By task id; a task that nobody did is left out'),
+      tasksDone: z
+        .record(z.string(), z.int())
+        .describe('Among those on the board, by task id; a task that nobody did is left out'),
     }),
     handler: summarise,
   },

@@ -115,6 +115,8 @@ export async function listResponses(context) {
     .selectAll('taskResponses')
     .select(['private', 'users.displayName as name', 'teams.name as teamName'])
     .where('taskId', '=', params.id)
+    // A tick has nothing for the organiser to read, so a private one would only give away progress.
+    .where((eb) => eb.or([eb('private', '=', 0), eb('answerKind', '!=', 'tick')]))
     .where(sql`("doneAt", "taskResponses"."id") < (${doneAt}, ${lastId})`)
     .orderBy('doneAt', 'desc')
     .orderBy('taskResponses.id', 'desc')

@@ -39,11 +39,11 @@ export default function ChallengeResultsScreen({ navigation, route }) {
     setExporting(false);
   }
 
-  const renderTask = (task, { joined, tasksDone }) => (
+  const renderTask = (task, { joined, private: hidden, tasksDone }) => (
     <Row
       key={task.id}
       title={task.prompt}
-      hint={`Done by ${formatNumber(tasksDone[task.id] ?? 0)} of ${formatNumber(joined)}`}
+      hint={`Done by ${formatNumber(tasksDone[task.id] ?? 0)} of ${formatNumber(joined - hidden)}`}
       {...(challenge.canReadAnswers && {
         onPress: () => navigation.navigate('TaskAnswers', { id, taskId: task.id }),
       })}
@@ -59,8 +59,8 @@ export default function ChallengeResultsScreen({ navigation, route }) {
       </Grid>
       {counts.private > 0 && (
         <Text variant="caption">
-          {formatNumber(counts.private)} joined privately, and so stay out of the finishers, the leaderboard
-          and the export.
+          {formatNumber(counts.private)} joined privately, and so stay out of the finishers, the task counts,
+          the leaderboard and the export.
         </Text>
       )}
       {challenge.tasks.length > 0 && (
