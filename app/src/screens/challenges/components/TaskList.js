@@ -30,7 +30,8 @@ function hintOf({ problem, isDone, isPending, answerKind }) {
 
 function footnoteOf({ phase, mine, canJoin }) {
   if (canJoin) return 'Join to do these.';
-  return mine && phase === 'upcoming' ? 'Tasks open on the first day.' : null;
+  if (mine && phase === 'upcoming') return 'Tasks open on the first day.';
+  return mine && !mine.private && 'The organiser can see which of these you have done.';
 }
 
 const toggle = (task) =>
