@@ -1,13 +1,9 @@
 // Fetched activities as they will be once the offline queue has been sent.
-import { activityType } from '@wellbeing/rules/catalogue';
+import { daysBetween } from '@wellbeing/rules/days';
 import { scoreDay } from '@wellbeing/rules/xp';
 import { identityOf } from '../services/queue/pendingXp';
 
-const newestFirst = (a, b) => b.day.localeCompare(a.day) || Date.parse(b.startedAt) - Date.parse(a.startedAt);
-
-// A newer release on another device may have logged a type that this one doesn't have.
-const withKnownType = (activity) =>
-  activityType(activity.typeId) ? activity : { ...activity, typeId: 'other-workout' };
+const newestFirst = (a, b) => daysBetween(a.day, b.day) || Date.parse(b.startedAt) - Date.parse(a.startedAt);
 
 function rescored(activities, days) {
   const scoresOn = (day) => [...scoreDay(activities.filter((activity) => activity.day === day))];
@@ -18,8 +14,7 @@ function rescored(activities, days) {
 }
 
 // What is still unsent is marked `pending`, and each day that it touches has its XP worked out again.
-export function withPending(activities, queueItems) {
-  const fetched = activities.map(withKnownType);
+export function withPending(fetched, queueItems) {
   const changes = queueItems.filter((item) => item.meta.activity);
   if (changes.length === 0) return fetched;
 

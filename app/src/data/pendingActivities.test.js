@@ -44,8 +44,3 @@ test('deleting an activity, or moving it to another day, frees its minutes', () 
   expect(xpById(withPending(fetched, [queued('DELETE', run)]))).toEqual({ walk: 400 });
   expect(xpById(withPending(fetched, [queued('PATCH', moved, run)]))).toEqual({ walk: 400, run: 400 });
 });
-
-test('a type from a newer release shows as another workout, with its XP', () => {
-  const fetched = [activity('new', 'moon-walking', 30, { xp: 90 })];
-  expect(withPending(fetched, [])).toMatchObject([{ typeId: 'other-workout', xp: 90 }]);
-});

@@ -1,7 +1,6 @@
 // The XP that is still on its way to the server, on top of the User's `xp`. Negative for a pending deletion.
 import { addDays, localDay } from '@wellbeing/rules/days';
 import { useMemo } from 'react';
-import { withPending } from '../data/pendingActivities';
 import { pendingXp } from '../services/queue/pendingXp';
 import { useHome } from './useHome';
 import { useQueued } from './useQueued';
@@ -12,6 +11,6 @@ export function usePendingXp() {
   const recent = data?.recentActivities;
   return useMemo(() => {
     const recentFrom = addDays(localDay(new Date(fetchedAt)), -1);
-    return pendingXp(items, { recent: withPending(recent ?? [], []), recentFrom, fetchedAt });
+    return pendingXp(items, { recent: recent ?? [], recentFrom, fetchedAt });
   }, [items, recent, fetchedAt]);
 }

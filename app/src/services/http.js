@@ -1,4 +1,5 @@
 // The one HTTP client: adds the sign-in, gives up in time, and tells our server's replies from anyone else's.
+import { activityType } from '@wellbeing/rules/catalogue';
 import { serverUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
@@ -36,10 +37,14 @@ function retryAfterMs(response) {
   return (/^\d+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now()) || undefined;
 }
 
+// A newer release on another device may have logged a type that this one doesn't have.
+const withKnownTypes = (key, value) =>
+  key === 'typeId' && value && !activityType(value) ? 'other-workout' : value;
+
 async function readJson(response) {
   const text = await response.text();
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, withKnownTypes);
   } catch {
     return undefined;
   }
@@ -62,6 +67,8 @@ async function readReply(response, { idempotencyKey, as }) {
   const refused = status < 500 && ![401, 408, 429].includes(status);
   throw new ApiError({ ...failure, code: json.code, message: json.message, fields: json.fields, refused });
 }
+
+const rejectOnAbort = (signal) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 
 export const isExpiry = (error) => error.status === 401 && error.code !== 'unexpected_reply';
 
@@ -86,13 +93,14 @@ export async function request(method, path, options = {}) {
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), timeoutMs);
   try {
-    const response = await fetch(serverUrl() + path, {
+    const reply = fetch(serverUrl() + path, {
       method,
       headers,
       body: contentType ? body : JSON.stringify(body),
       signal: deadline.signal,
-    });
-    return await readReply(response, options);
+    }).then((response) => readReply(response, options));
+    // On Android, reading a body that was cut off never ends, not even on an abort.
+    return await Promise.race([reply, rejectOnAbort(deadline.signal)]);
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw new ApiError({ code: deadline.signal.aborted ? 'timeout' : 'unreachable' });

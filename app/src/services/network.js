@@ -1,5 +1,6 @@
 // Whether the phone has a network, from NetInfo.
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { serverUrl } from './serverUrl';
 
 export function watchNetwork(listener) {
@@ -9,5 +10,11 @@ export function watchNetwork(listener) {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 200,
   });
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  const stopListening = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // iOS doesn't report what changed while the app was in the background.
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && NetInfo.refresh());
+  return () => {
+    stopListening();
+    appState.remove();
+  };
 }

@@ -1,6 +1,7 @@
 // The queue when the network, a proxy or the server gets in the way.
 import { waitFor } from '@testing-library/react-native';
 import { setAppState } from '../../../testing/appState';
+import { setConnected } from '../../../testing/fakes/@react-native-community/netinfo';
 import { network } from '../../../testing/network';
 import { quitApp, signedInPhone, synced } from '../../../testing/phone';
 import { hurryUntil, keysSent, storedKeys, writesSent } from '../../../testing/queue';
@@ -92,14 +93,27 @@ test("a stranger's JSON, without the echoed key, is neither a success nor a refu
   expect(await xp()).toBe(60);
 });
 
-test('a request that gets no answer times out, and the item stays queued', async () => {
+test.each([
+  [
+    'no answer',
+    ({ signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason))),
+  ],
+  [
+    "half an answer, whose end Android's fetch awaits for ever,",
+    () => ({ ok: true, status: 200, text: () => new Promise(() => {}) }),
+  ],
+])('a request that gets %s times out, and the item stays queued', async (_, intercept) => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  network.intercept = ({ signal }) =>
-    new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+  network.intercept = intercept;
   const key = await logWalk();
   await jest.advanceTimersByTimeAsync(10 * 60_000);
   expect(writesSent().length).toBeGreaterThan(5);
   expect(findItem(key).state).toBe('queued');
+
+  // A try that is still under way would hold up the next test's queue.
+  network.goOffline();
+  await jest.advanceTimersByTimeAsync(60_000);
 });
 
 test('a busy server never counts against an item', async () => {
@@ -167,4 +181,12 @@ test.each([
   await synced();
   expect(keysSent().slice(-2)).toEqual([key, editKey]);
   expect(await xp()).toBe(110);
+});
+
+test('a network that came back unannounced, as it can on iOS in the background, is found at the front', async () => {
+  network.goOffline();
+  await logWalk();
+  setConnected(true, { isAnnounced: false });
+  setAppState('active');
+  await waitFor(async () => expect(await xp()).toBeGreaterThan(0));
 });

@@ -10,15 +10,18 @@ const state = () => ({
 
 export const isConnected = () => connected;
 
-export function setConnected(value) {
+const announce = () => [...listeners].forEach((listener) => listener(state()));
+
+export function setConnected(value, { isAnnounced = true } = {}) {
   if (connected === value) return;
   connected = value;
-  [...listeners].forEach((listener) => listener(state()));
+  if (isAnnounced) announce();
 }
 
 export default {
   // As in the real one, configuring drops every listener.
   configure: jest.fn(() => listeners.clear()),
+  refresh: () => Promise.resolve().then(announce).then(state),
   addEventListener(listener) {
     listeners.add(listener);
     Promise.resolve().then(() => listeners.has(listener) && listener(state()));
