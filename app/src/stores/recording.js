@@ -19,7 +19,7 @@ import { onSignOut } from './session';
 
 // After a restart, a longer silence than this means that nothing was being recorded.
 const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
-const CLOSED = { userId: null, recording: null, fixes: [] };
+const CLOSED = { userId: null, loadedAt: null, recording: null, fixes: [] };
 
 // `recording` is null or { id, typeId, buddy, startedAt, watch, wasInterrupted }.
 export const useRecordingStore = create(() => CLOSED);
@@ -45,28 +45,40 @@ async function interrupt(at) {
 }
 
 // The owner comes from the device, since the background task runs without the session being opened.
-// The time for which the app was dead, until `aliveAgainAt`, is not activity.
-async function load(aliveAgainAt) {
+async function load() {
   const userId = await readUserId();
   if (userId !== current().userId) {
-    useRecordingStore.setState(userId ? { userId, ...(await readRecording(userId)) } : CLOSED);
-    const diedAt = current().recording && lastSignOfLife(current());
-    if (diedAt && aliveAgainAt - diedAt > LONGEST_SILENCE_MS) await interrupt(diedAt);
+    const saved = userId && { userId, loadedAt: Date.now(), ...(await readRecording(userId)) };
+    useRecordingStore.setState(saved || CLOSED);
   }
   if (!current().recording) await stopUpdates();
+}
+
+// The time for which the app was dead is not activity. One fix can't settle whether it was: a restarted phone
+// first reports its last known position, however old.
+async function interruptIfItDied(signsOfLife) {
+  const { recording, loadedAt } = current();
+  if (!recording) return;
+  let aliveAt = lastSignOfLife(current());
+  for (const time of signsOfLife.sort((a, b) => a - b)) {
+    if (Math.min(time, loadedAt) - aliveAt > LONGEST_SILENCE_MS) return interrupt(aliveAt);
+    aliveAt = Math.max(aliveAt, time);
+  }
 }
 
 // Picks up what an earlier run of the app left. Android can start updates again only from the foreground.
 export const restoreRecording = () =>
   inTurn(async () => {
-    await load(Date.now());
+    await load();
+    await interruptIfItDied([Date.now()]);
     const { recording } = current();
     if (recording && !isPaused(recording.watch)) await startUpdates().catch(() => interrupt(Date.now()));
   });
 
 export const receiveFixes = (batch) =>
   inTurn(async () => {
-    await load(Math.min(...batch.map((fix) => fix.t)));
+    await load();
+    await interruptIfItDied(batch.map((fix) => fix.t));
     const { recording, fixes } = current();
     const fresh = batch.filter((fix) => recording && wasRunningAt(recording.watch, fix.t));
     if (fresh.length === 0) return;

@@ -88,6 +88,34 @@ test('the time for which the app was dead is not counted, and tracking stops', a
   expect(registeredTasks.size).toBe(0);
 });
 
+test.each([
+  ['alone, before the app opens', (stale) => report([stale]).then(restoreRecording)],
+  ['with a new one', (stale) => report([stale, locationAt(9000)])],
+  ['and then a new one', (stale) => report([stale]).then(() => report([locationAt(9000)]))],
+])(
+  "the phone's last known position, arriving %s, does not hide that the app was dead",
+  async (_, deliver) => {
+    const run = runBetween(0, 400);
+    await report(run);
+    await killApp();
+    passSeconds(3600);
+    await deliver(run.at(-1));
+
+    expect(figures()).toEqual({ metres: 400, seconds: 120, paused: true });
+  },
+);
+
+test('a long loss of signal after a quick restart interrupts nothing', async () => {
+  await report(runBetween(0, 400));
+  await killApp();
+  await restoreRecording();
+  passSeconds(600);
+  await restoreRecording();
+  await report([locationAt(400)]);
+
+  expect(figures()).toMatchObject({ seconds: 720, paused: false });
+});
+
 test('a batch that was half written when the app died spoils no other', async () => {
   await report(runBetween(0, 200));
   await report(runBetween(200, 300));

@@ -155,3 +155,15 @@ describe('after the app was killed', () => {
     expect(await saved()).toMatchObject([{ durationSec: 120, distanceM: 400 }]);
   });
 });
+
+test('a locked phone records without drawing the route, which is there on unlocking', async () => {
+  await start('running');
+  await act(async () => setAppState('background'));
+  await act(() => report(runBetween(0, 1000)));
+  expect(screen.queryByLabelText('Your route')).toBeNull();
+
+  await act(async () => setAppState('active'));
+  expect(await screen.findByLabelText('Your route')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Time: 5:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import KeepAwake from '../../../components/KeepAwake';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
+import { useIsInFront } from '../../../hooks/useIsInFront';
 import { useNow } from '../../../hooks/useNow';
 import { worksInBackground } from '../../../services/location/gps';
 import { setBuddy } from '../../../stores/recording';
@@ -25,17 +26,20 @@ const RESUMABLE_DAYS = LIMITS.recordingSpanDays - 1;
 export default function LiveRecording({ recording, fixes, location, saving }) {
   const { typeId, watch } = recording;
   const paused = isPaused(watch);
-  const now = useNow(!paused);
+  const isInFront = useIsInFront();
+  const now = useNow(!paused && isInFront);
   const durationSec = Math.floor(activeMs(watch, now) / 1000);
   const isExpiring = now - watch.startedAt > RESUMABLE_DAYS * DAY_MS;
 
   // The clock ticks more often than fixes come, and a long route is slow to measure and to draw.
   const { distanceM, map } = useMemo(() => {
+    // In a pocket that work would drain the battery, and the map would give up waiting for its tiles.
+    if (!isInFront) return { distanceM: 0 };
     const track = measureTrack({ typeId, watch, fixes });
     const position = fixes.findLast(isAccurate);
     const lines = track.lines.length > 0 ? track.lines : [[position]];
     return { distanceM: track.distanceM, map: position && <LiveMap lines={lines} /> };
-  }, [typeId, watch, fixes]);
+  }, [typeId, watch, fixes, isInFront]);
 
   return (
     <Screen

@@ -1,0 +1,11 @@
+// Whether the app is on the screen.
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export const useIsInFront = () =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
