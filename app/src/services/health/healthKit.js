@@ -44,7 +44,8 @@ async function querySamplesPatiently(since) {
 // A sample is a native object, so its fields are copied by name.
 function toWorkout(sample) {
   const { metadata, totalDistance } = sample;
-  const { bundleIdentifier, name } = sample.sourceRevision.source;
+  // Read directly, the source's `name` is that of its native class.
+  const { bundleIdentifier, name } = sample.sourceRevision.source.toJSON();
   return {
     externalId: sample.uuid,
     typeId: healthKitType(sample.workoutActivityType, metadata),

@@ -44,7 +44,14 @@ export const phone = {
       duration: { unit: 's', quantity: (minutes - pauseMinutes) * 60 + 0.004 },
       totalDistance: metres ? { unit: 'meters', quantity: metres } : undefined,
       metadata: { HKWorkoutBrandName: 'A private title', ...more.metadata },
-      sourceRevision: { source: nativeObject({ bundleIdentifier: app, name: more.sourceName ?? 'An app' }) },
+      sourceRevision: {
+        // Every native object's `name` is that of its class. The app's is only in the JSON.
+        source: nativeObject({
+          bundleIdentifier: app,
+          name: 'SourceProxy',
+          toJSON: () => ({ bundleIdentifier: app, name: more.sourceName ?? 'An app' }),
+        }),
+      },
     });
   },
 };
