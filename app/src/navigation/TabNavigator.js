@@ -8,6 +8,7 @@ import OnDemandScreen from './OnDemandScreen';
 import TabBar from './TabBar';
 import { loadChallenges, loadHistory } from './tabs';
 import TabScene from './TabScene';
+import useReloadAfterTravel from './useReloadAfterTravel';
 
 const Tab = createBottomTabNavigator();
 
@@ -16,6 +17,7 @@ const ChallengesScreen = (props) => <OnDemandScreen load={loadChallenges} varian
 
 export default function TabNavigator() {
   const me = useMe();
+  useReloadAfterTravel();
   return (
     <>
       <Tab.Navigator

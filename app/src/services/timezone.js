@@ -2,12 +2,14 @@
 import { HOME, queryClient, refresh } from './cache';
 import { api } from './http';
 
+export const deviceTimezone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export function keepTimezoneCurrent() {
   let offered;
 
   async function compare() {
     const me = queryClient.getQueryData([HOME])?.me;
-    const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const timezone = deviceTimezone();
     if (!me || !timezone || timezone === me.timezone || timezone === offered) return;
     offered = timezone;
     try {
