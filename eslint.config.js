@@ -26,6 +26,12 @@ const colourLiterals = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=$
   }),
 );
 
+// `load: () => import(…)` and `const loadName = () => import(…)` are the forms that `preload` is given.
+const bareImport = {
+  selector: `ImportExpression:not(:matches(Property[key.name='load'], VariableDeclarator[id.name=/^load[A-Z]/]) > ArrowFunctionExpression > ImportExpression)`,
+  message: 'On the web it needs the shared chunk first. Give a `load` function to useOnDemand or a route.',
+};
+
 const everywhere = {
   eqeqeq: ['error', 'smart'],
   'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -89,7 +95,7 @@ export default defineConfig([
   {
     files: ['app/**/*.js'],
     ignores: [...APP_TESTS, ...APP_SETTINGS, 'app/src/theme/**'],
-    rules: { 'no-restricted-syntax': ['error', ...colourLiterals] },
+    rules: { 'no-restricted-syntax': ['error', ...colourLiterals, bareImport] },
   },
   {
     files: [...APP_TESTS, ...APP_SETTINGS],

@@ -13,6 +13,11 @@ const buildNumber = process.env.BUILD_NUMBER?.trim() || '1';
 if (!/^https?:\/\/[^/\s]+\/?$/.test(serverUrl)) {
   throw new Error(`SERVER_URL must be an address such as https://wellbeing.example.org, not "${serverUrl}".`);
 }
+// Xcode and Gradle read this file again as they bundle a release, perhaps without the settings that prebuild had.
+const isRelease = /export:embed.* --dev false/.test(process.argv.join(' '));
+if (isRelease && !serverUrl.startsWith('https://')) {
+  throw new Error(`A release needs an https:// SERVER_URL in app/.env.local, not "${serverUrl}".`);
+}
 if (!/^[1-9]\d*$/.test(buildNumber)) {
   throw new Error(`BUILD_NUMBER must be a whole number from 1, not "${buildNumber}".`);
 }

@@ -1,17 +1,15 @@
 // The native settings for both health stores, as Expo would write them.
 const { execFileSync } = require('node:child_process');
 const path = require('node:path');
+const { introspect } = require('../testing/expoCli');
 const healthPrivacyLink = require('./healthPrivacyLink');
 
-const APP = path.join(__dirname, '..');
 const namesOf = (elements = []) => elements.map((element) => element.$['android:name']);
 const actionsOf = (activity) => activity['intent-filter'].flatMap((filter) => namesOf(filter.action));
 
 let config;
 beforeAll(() => {
-  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  config = JSON.parse(execFileSync(process.execPath, command, { cwd: APP, env }));
+  config = introspect();
 });
 
 test('Android may read exercise, distance and their history, and nothing else of health', () => {

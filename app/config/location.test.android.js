@@ -1,5 +1,5 @@
 // The native settings for GPS and the map, as Expo would write them. No platform is involved, so it runs once.
-const introspect = require('../testing/introspect');
+const { introspect } = require('../testing/expoCli');
 
 function nativeSettings({ androidKey = '', iosKey = '' } = {}) {
   const config = introspect({ GOOGLE_MAPS_ANDROID_KEY: androidKey, GOOGLE_MAPS_IOS_KEY: iosKey });

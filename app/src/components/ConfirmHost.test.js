@@ -17,7 +17,7 @@ test("questions wait their turn, and Android's back button answers no", async ()
   const answers = [ask('First?'), ask('Second?')];
   expect(screen.queryByText('Second?')).toBeNull();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Yes' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Yes' }));
   fireEvent(screen.getByText('Second?'), 'requestClose');
   expect(await Promise.all(answers)).toEqual([true, false]);
 });
@@ -25,6 +25,7 @@ test("questions wait their turn, and Android's back button answers no", async ()
 test('over an open dialog, the question is drawn once and from inside it, as iOS needs', async () => {
   const app = render(<ConfirmHost />);
   const dialog = render(<Dialog title="Edit" />);
+  await dialog.findByText('Edit');
   const answer = ask('Discard?');
   expect(app.toJSON()).toBeNull();
 

@@ -1,21 +1,13 @@
 // A centred card over a scrim, clear of the keyboard and the safe areas.
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useReducedMotion from '../hooks/useReducedMotion';
 import { colors, layout, radius, shadows, sizes, space } from '../theme';
+import DialogWindow from './DialogWindow';
 
 export default function DialogFrame({ label, onClose, overlay, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const reduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={reduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <DialogWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.area, { marginTop: top, marginBottom: bottom }]}>
           <View style={styles.card} onAccessibilityEscape={onClose}>
@@ -24,7 +16,7 @@ export default function DialogFrame({ label, onClose, overlay, children }) {
         </View>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </DialogWindow>
   );
 }
 

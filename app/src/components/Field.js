@@ -1,10 +1,12 @@
 // Puts a label above a form control, and its error or hint below.
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, layout, space } from '../theme';
 import { CircleAlert } from './icons';
 import Text from './Text';
 
 export default function Field({ label, error, hint, counter, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? <Text variant="label">{label}</Text> : null}

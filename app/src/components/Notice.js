@@ -1,5 +1,6 @@
 // A tinted strip that informs, warns or reports a failure, with an optional action.
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout, radius, sizes, space, tones } from '../theme';
 import Button from './Button';
 import { CircleAlert, CircleCheck, Info } from './icons';
@@ -9,10 +10,12 @@ const ICONS = { danger: CircleAlert, warning: CircleAlert, success: CircleCheck 
 
 export default function Notice({ tone = 'brand', icon, title, message, action }) {
   const Icon = icon ?? ICONS[tone] ?? Info;
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: tones[tone].tint, borderColor: `${tones[tone].ink}22` }]}
     >
       <Icon size={sizes.icon} color={tones[tone].ink} />

@@ -1,10 +1,11 @@
 // The frame of every screen: header, scrolling column, pinned footer, safe areas and the keyboard.
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackHeader from '../navigation/BackHeader';
 import BrandHeader from '../navigation/BrandHeader';
-import FocusedStatusBar from '../navigation/FocusedStatusBar';
+import WhileFocused from '../navigation/WhileFocused';
 import { colors, gradients, layout, sizes, space } from '../theme';
 import Gradient from './Gradient';
 import Scroller from './Scroller';
@@ -39,7 +40,9 @@ export default function Screen({
 
   return (
     <View style={[styles.screen, variant === 'immersive' && styles.immersive]}>
-      <FocusedStatusBar style={variant === 'flow' ? 'dark' : 'light'} />
+      <WhileFocused>
+        <StatusBar style={variant === 'flow' ? 'dark' : 'light'} />
+      </WhileFocused>
       {variant === 'flow' && <Gradient colors={gradients.wash} direction="down" style={layout.cover} />}
       {variant === 'tab' ? <BrandHeader /> : <BackHeader variant={variant} column={column} {...header} />}
       <KeyboardAvoidingView behavior="padding" style={layout.grow}>
