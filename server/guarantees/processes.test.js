@@ -126,5 +126,20 @@ test('two processes on one PostgreSQL', { skip }, async (t) => {
     assert.deepEqual([...boards, await challenge.board(two.as(person))], Array(7).fill(boards[0]));
   });
 
+  await t.test('catch up with a write that was never announced, once its process is replaced', async () => {
+    const challenge = await addRunningChallenge(one.as(admin));
+    await challenge.join(one.as(admin));
+    await challenge.board(two.as(admin));
+    await inDatabase((db) =>
+      db
+        .updateTable('participations')
+        .set({ progress: 30 })
+        .where('challengeId', '=', challenge.id)
+        .execute(),
+    );
+    await serve();
+    assert.equal((await challenge.board(two.as(admin))).me.progress, 30);
+  });
+
   assert.doesNotMatch(one.output() + two.output(), /"level":50/);
 });
