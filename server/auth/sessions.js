@@ -4,6 +4,7 @@ import { prepared, preparedForIds } from '../database/prepared.js';
 import { together } from '../database/together.js';
 import { refusal } from '../errors.js';
 import { perServer } from '../perServer.js';
+import { holdSession } from './holdSession.js';
 import { hashOf, newSecret } from './secrets.js';
 
 export const SESSION_MS = 30 * DAY_MS;
@@ -17,6 +18,7 @@ export function bearerToken({ headers }) {
 }
 
 export async function openSession(db, { token = newSecret(), ...session }) {
+  if (session.parentId) await holdSession(db, session.parentId);
   await db
     .insertInto('sessions')
     .values({ id: hashOf(token), ...session })

@@ -1,6 +1,7 @@
 // Single-use tickets, which stand in for the sign-in token where it could be seen: addresses and web views.
 import { prepared } from '../database/prepared.js';
 import { refusal } from '../errors.js';
+import { holdSession } from './holdSession.js';
 import { hashOf, newSecret } from './secrets.js';
 import { callerOfSession } from './sessions.js';
 
@@ -13,6 +14,7 @@ const insertTicket = prepared((db, { id, sessionId, purpose, expiresAt }) =>
 const takeTicket = prepared((db, { id }) => db.deleteFrom('tickets').where('id', '=', id).returningAll());
 
 export async function issueTicket(db, { sessionId, purpose, now }) {
+  await holdSession(db, sessionId);
   const ticket = newSecret();
   await insertTicket(db, { id: hashOf(ticket), sessionId, purpose, expiresAt: now + TICKET_MS });
   return ticket;

@@ -1,5 +1,6 @@
 // Keeps the push token of each signed-in device.
 import { z } from 'zod';
+import { holdSession } from '../auth/holdSession.js';
 import { text } from '../http/shapes.js';
 
 const TOKEN_CHARACTERS = 500;
@@ -11,6 +12,7 @@ const device = z.object({
 
 // A sign-in has one token, and a token belongs to whoever last signed in on its device.
 async function saveToken({ db, me, body }) {
+  await holdSession(db, me.sessionId);
   const owner = { sessionId: me.sessionId, userId: me.id };
   await db.deleteFrom('pushTokens').where('sessionId', '=', me.sessionId).execute();
   await db
