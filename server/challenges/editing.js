@@ -133,6 +133,15 @@ async function applyNewRules(context, saved, edited, locked) {
   await recountFrom(context, saved.id, firstDay);
 }
 
+// Before its start a challenge can pass to one team, and whoever joined from outside that team goes.
+const dropOutsiders = (db, { id, teamId }) =>
+  db
+    .updateTable('participations')
+    .set({ joined: 0 })
+    .where('challengeId', '=', id)
+    .where('userId', 'not in', db.selectFrom('users').select('id').where('teamId', '=', teamId))
+    .execute();
+
 export async function editChallenge(context) {
   const { db, body, publish } = context;
   const row = await lockManaged(context);
@@ -149,6 +158,7 @@ export async function editChallenge(context) {
   await checkStatus(context, saved, edited);
 
   await db.updateTable('challenges').set(columnsOf(context, edited)).where('id', '=', row.id).execute();
+  if (changed('teamId') && edited.teamId) await dropOutsiders(db, edited);
   if (changed('tasks')) await replaceTasks(db, row.id, edited.tasks);
   if (changed('startsAt', 'endsAt', 'targets', 'tasks')) await applyNewRules(context, saved, edited, locked);
   publish(challengeChanged(row));

@@ -112,3 +112,18 @@ test('saves that race an edit are all counted under the new dates', async (t) =>
     Array(8).fill(60),
   );
 });
+
+test('narrowing a challenge to one team before its start takes everyone else off it', async (t) => {
+  const { admin, addTeam, addPerson } = await serverFor(t);
+  const { id: teamId } = await addTeam('Sales');
+  const [inside, outside] = [await addPerson({ teamId }), await addPerson()];
+  const challenge = await addChallenge(admin, { startsAt: '2027-01-20' });
+  for (const person of [inside, outside]) await challenge.join(person);
+
+  await admin.patch(challenge.path, { scope: 'team', teamId });
+  assert.deepEqual(
+    (await challenge.board(admin)).items.map(({ id }) => id),
+    [inside.id],
+  );
+  assert.equal((await outside.try.get(challenge.path)).status, 404);
+});
