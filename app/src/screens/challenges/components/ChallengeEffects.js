@@ -48,7 +48,8 @@ export default function ChallengeEffects({ effects }) {
     );
   }
 
-  return <Section title="Your challenges">{effects.map(renderEffect)}</Section>;
+  const countedFirst = [...effects].sort((a, b) => Boolean(a.reason) - Boolean(b.reason));
+  return <Section title="Your challenges">{countedFirst.map(renderEffect)}</Section>;
 }
 
 const styles = StyleSheet.create({

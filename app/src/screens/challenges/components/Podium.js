@@ -38,7 +38,7 @@ export default function Podium({ rows, ownId, onOpen }) {
       >
         {row.rank === 1 && <Crown size={20} color={tones.warning.ink} fill={colors.star} />}
         <Avatar name={row.name} size={row.rank === 1 ? 52 : 44} tone={isOwn ? 'spirit' : 'brand'} />
-        <View>
+        <View style={styles.name}>
           <Text variant="label" align="center" numberOfLines={2}>
             {isOwn && !isTeam(row) ? 'You' : row.name}
           </Text>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   card: { padding: space.md, paddingTop: space.lg },
   places: { flexDirection: 'row', alignItems: 'flex-end' },
   place: { ...layout.grow, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  name: { alignSelf: 'stretch', marginHorizontal: -space.xs },
   step: {
     ...layout.centred,
     alignSelf: 'stretch',
