@@ -1,2 +1,0 @@
-// The badges screen.
-export default [{ name: 'Badges', path: 'badges', load: () => import('./BadgesScreen') }];

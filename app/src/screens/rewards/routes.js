@@ -1,2 +1,0 @@
-// The rewards screen.
-export default [{ name: 'Rewards', path: 'rewards', load: () => import('./RewardsScreen') }];
