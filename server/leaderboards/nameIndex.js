@@ -10,12 +10,10 @@ export function indexNames(people) {
   // Gives null when more than `most` people match.
   return function idsWith(word, most) {
     const found = [];
-    for (let at = text.indexOf(word); at >= 0;) {
+    for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, text.indexOf('\n', at))) {
       if (found.length === most) return null;
-      const person = positionIn(ends, at + 1, (a, b) => a - b);
-      found.push(ids[person]);
-      at = text.indexOf(word, ends[person]);
+      found.push(at);
     }
-    return found;
+    return [...new Set(found.map((at) => ids[positionIn(ends, at + 1, (a, b) => a - b)]))];
   };
 }

@@ -11,6 +11,9 @@ const byText = (a, b) => (a < b ? -1 : Number(a > b));
 const byName = (a, b) => byText(a.nameKey, b.nameKey) || byText(a.id, b.id);
 const byPlace = (a, b) => byScore(a, b) || byName(a, b);
 
+// `rankTeams` copies a team several times faster when it already has the fields that it fills in.
+const UNRANKED = { progress: 0, activeDays: 0, needs: 0, rank: null };
+
 function countIn(entry, sign) {
   const { team, progress, activeDays } = entry;
   if (!team) return;
@@ -34,6 +37,7 @@ const teamRow = ({ rank, id, name, progress, activeDays, members, needs }) => ({
 export class Ranking {
   #people = new Map();
   #teams = new Map();
+  #teamsByName = [];
   #order = [];
   #teamView = null;
   #idsWith = null;
@@ -61,6 +65,7 @@ export class Ranking {
         members: 0,
         progressSum: 0,
         activeDaysSum: 0,
+        ...UNRANKED,
       });
     }
     return this.#teams.get(id);
@@ -97,13 +102,23 @@ export class Ranking {
       const people = this.#teams.get(teamId)?.people ?? new Set();
       if (people.size <= LONGEST_SHORTLIST) return [...people];
     }
-    for (const word of words) {
+    // The longest word is likeliest to be rare.
+    for (const word of words.toSorted((a, b) => b.length - a.length)) {
       this.#idsWith ??= indexNames(this.#order);
       const ids = this.#idsWith(word, LONGEST_SHORTLIST);
       if (ids) return this.#entriesOf(ids);
     }
     return null;
   };
+
+  #rankedTeams() {
+    if (this.#teamView) return this.#teamView;
+    if (this.#teamsByName.length !== this.#teams.size)
+      this.#teamsByName = [...this.#teams.values()].sort(byName);
+    const entries = rankTeams(this.#teamsByName.filter((team) => team.members > 0));
+    this.#teamView = { entries, positions: new Map(entries.map(({ id }, position) => [id, position])) };
+    return this.#teamView;
+  }
 
   #personRow = (entry) => ({
     rank: positionIn(this.#order, entry, byScore) + 1,
@@ -126,16 +141,13 @@ export class Ranking {
   };
 
   team = {
-    entries: () => {
-      this.#teamView ??= rankTeams([...this.#teams.values()].filter((team) => team.members > 0).sort(byName));
-      return this.#teamView;
-    },
+    entries: () => this.#rankedTeams().entries,
     rowOf: teamRow,
     // Someone who is not on the board follows the team that they are in now.
     positionOf: (person) => {
       const entry = this.#people.get(person.id);
       const teamId = entry ? entry.team?.id : person.teamId;
-      return teamId ? this.team.entries().findIndex((team) => team.id === teamId) : -1;
+      return this.#rankedTeams().positions.get(teamId) ?? -1;
     },
   };
 

@@ -53,6 +53,7 @@ export async function up(db) {
       .addColumn('movedAt', 'bigint', required)
       .addColumn('teamId', 'text')
       .addPrimaryKeyConstraint('teamMoves_key', ['userId', 'movedAt']),
+    index('teamMoves_by_team', 'teamMoves', ['teamId']),
 
     // The id is the token's hash. `codeHash` is null once the emailed code has confirmed the token.
     clustered(db, table('sessions'))
