@@ -12,7 +12,11 @@ export const TOTALS = [
   'bodyActivities',
 ];
 
-const totalsFrom = (valueOf) => Object.fromEntries(TOTALS.map((name) => [name, valueOf(name)]));
+function totalsFrom(valueOf) {
+  const totals = {};
+  for (const name of TOTALS) totals[name] = valueOf(name);
+  return totals;
+}
 
 export const NO_TOTALS = totalsFrom(() => 0);
 export const addTotals = (a, b) => totalsFrom((name) => a[name] + b[name]);

@@ -9,6 +9,8 @@ export function openSqlite(file) {
   const handle = new Sqlite(file);
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
+  // Checkpoints at 16 MB in place of 4, which writes the pages that many saves share a quarter as often.
+  handle.pragma('wal_autocheckpoint = 4000');
   handle.pragma('foreign_keys = ON');
   // Savepoints journal to a temporary file, which needs no durability.
   handle.pragma('temp_store = MEMORY');

@@ -1,4 +1,5 @@
 // One challenge's people and teams in rank order, kept in order as single people change.
+import { FINISHED } from '#rules/challenges/progress';
 import { byScore, gapBetween, rankTeams } from '#rules/challenges/ranking';
 import { nameKeyOf } from '../account/enrol.js';
 import { indexNames } from './nameIndex.js';
@@ -39,6 +40,7 @@ export class Ranking {
   #teams = new Map();
   #teamsByName = [];
   #order = [];
+  #rankByScore = new Map();
   #teamView = null;
   #idsWith = null;
 
@@ -83,6 +85,7 @@ export class Ranking {
   replace(ids, people) {
     if (people.some(({ id }) => !this.#people.has(id))) this.#idsWith = null;
     this.#teamView = null;
+    this.#rankByScore.clear();
     for (const entry of this.#entriesOf([...ids])) {
       this.#order.splice(positionIn(this.#order, entry, byPlace), 1);
       this.#people.delete(entry.id);
@@ -120,8 +123,16 @@ export class Ranking {
     return this.#teamView;
   }
 
+  // Most of a large board's page shares a few places.
+  #rankOf(entry) {
+    const score = entry.activeDays * (FINISHED + 1) + entry.progress;
+    if (!this.#rankByScore.has(score))
+      this.#rankByScore.set(score, positionIn(this.#order, entry, byScore) + 1);
+    return this.#rankByScore.get(score);
+  }
+
   #personRow = (entry) => ({
-    rank: positionIn(this.#order, entry, byScore) + 1,
+    rank: this.#rankOf(entry),
     id: entry.id,
     name: entry.name,
     teamName: entry.team?.name ?? null,

@@ -64,10 +64,13 @@ export async function standingAfter(db, standing, days) {
   const xpByRate = JSON.parse(standing.xpByRate);
   for (const { pointsPerXp, change } of days)
     xpByRate[pointsPerXp] = (xpByRate[pointsPerXp] ?? 0) + change.xp;
+  const { lastActiveDay, lastRun, longestStreak } = await streakAfter(db, standing, days);
   return {
     ...standing,
-    ...(await streakAfter(db, standing, days)),
     ...days.map(({ change }) => change).reduce(addTotals, standing),
+    lastActiveDay,
+    lastRun,
+    longestStreak,
     xpByRate: JSON.stringify(xpByRate),
     pointsEarned: pointsEarned(xpByRate),
   };
