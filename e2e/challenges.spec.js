@@ -1,5 +1,5 @@
 // Finding, joining and following a challenge in a browser.
-import { writeJournal } from '../server/testing/challenges.js';
+import { addWalker, writeJournal } from '../server/testing/challenges.js';
 import { dayFromToday, expectPercent, pageOf, place, runningChallenge } from './support/challenges.js';
 import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
 import { button, expectEarned, openForm } from './support/logging.js';
@@ -56,6 +56,21 @@ test('Acceptance 6: Progress averages all parts', async ({ page, server }) => {
     page.getByRole('button', { name: /^Keep moving.* 50% 30 more Mind minutes, and 2 other parts/ }),
   ).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a challenge says what would take the lead, and logging that much does', async ({ page, server }) => {
+  const challenge = await runningChallenge(server.admin);
+  await addWalker(server, challenge, 30);
+  const me = await addWalker(server, challenge, 10);
+  await signIn(page, me, pageOf(challenge));
+  await expect(place(page, 'Your place: 2nd of 2')).toBeVisible();
+  await expect(page.getByText('21 more Body minutes would put you in the lead.')).toBeVisible();
+  await me.log({ minutes: 21 });
+  await expect(place(page, 'Your place: 1st of 2')).toBeVisible();
+  await expect(page.getByText(/would put you/)).toBeHidden();
+
+  await button(page, 'Log an activity').click();
+  await expect(page.getByRole('searchbox', { name: 'Search activities' })).toBeVisible();
 });
 
 test('each activity says whether it counted, and why not', async ({ page, server }) => {

@@ -2,7 +2,7 @@
 import { DAY_MS } from '#rules/days';
 import { addWalker } from '../server/testing/challenges.js';
 import { settableClock } from '../server/time.js';
-import { ownPlace, pageOf, place, runningChallenge } from './support/challenges.js';
+import { dayFromToday, ownPlace, pageOf, place, runningChallenge } from './support/challenges.js';
 import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
 import { button, logByForm } from './support/logging.js';
 
@@ -97,6 +97,23 @@ test('teams are ranked by their average, and tell apart two people of one name',
   await expectAccessible(page);
 });
 
+test('before the first day the board lists who is in, with no ranks, and can be joined', async ({
+  page,
+  server,
+}) => {
+  const challenge = await runningChallenge(server.admin, { startsAt: dayFromToday(2) });
+  await addWalker(server, challenge, 0, { displayName: 'Ben' });
+  await signIn(page, await server.addPerson({ displayName: 'Ada' }), pageOf(challenge));
+  await button(page, "See who's in 1 person on the board").click();
+  await expect(page.getByText('Ben')).toBeVisible();
+  await button(page, 'Join').click();
+  await button(page, 'Join the challenge').click();
+  await expect(page.getByText('Ada (you)')).toBeVisible();
+  await expect(page.getByText('Ranks appear on the first day.')).toBeVisible();
+  await expect(page.getByText('0%')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
 test('offline, the last copy stays with its time, and catches up afterwards', async ({ page, server }) => {
   const challenge = await runningChallenge(server.admin);
   const ben = await addWalker(server, challenge, 30, { displayName: 'Ben' });
@@ -123,13 +140,39 @@ test.describe('after the last day', () => {
     await signIn(page, me, 'challenges?filter=ended');
     await page.getByRole('button', { name: /^Keep moving Provisional results/ }).click();
     await expect(page.getByRole('heading', { name: 'You finished!' })).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'Continue').click();
-    await expect(page.getByText('1st of 1 so far · 1 active day')).toBeVisible();
+    await expect(place(page, 'Your place so far: 1st of 1')).toBeVisible();
+    await expectAccessible(page);
     await page.getByRole('button', { name: /^See the leaderboard/ }).click();
     await expect(page.getByText('Provisional', { exact: true })).toBeVisible();
 
     server.clock.advance(3 * DAY_MS);
     await page.reload();
     await expect(page.getByText('Final', { exact: true })).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  test('it stays under Joined for a week, and opens on its winners', async ({ page, server }) => {
+    const challenge = await runningChallenge(server.admin);
+    for (const minutes of [90, 80, 70]) await addWalker(server, challenge, minutes, { displayName: 'Ben' });
+    const me = await addWalker(server, challenge, 10);
+    server.clock.advance(15 * DAY_MS);
+    await page.clock.setSystemTime(server.clock.now());
+    await signIn(page, me, 'challenges');
+    const result = button(page, 'Keep moving Final results · You reached 10%');
+    await expect(result).toBeVisible();
+    await expectAccessible(page);
+    await result.click();
+    await expect(place(page, 'Your final place: 4th of 4')).toBeVisible();
+    await expect(place(page, '1st, Ben, 90%')).toBeInViewport();
+    await expectAccessible(page);
+
+    await page.clock.setSystemTime(server.clock.now() + DAY_MS);
+    const fetched = page.waitForResponse(/filter=ended/);
+    await page.goto('/app/challenges');
+    await fetched;
+    await expect(page.getByText("You aren't in a challenge")).toBeVisible();
+    await expect(result).toBeHidden();
   });
 });

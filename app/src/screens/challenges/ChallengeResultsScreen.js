@@ -15,14 +15,14 @@ import { formatNumber } from '../../data/format';
 import { api } from '../../services/http';
 import { saveCsv } from '../../services/saveCsv';
 import { toast } from '../../stores/toast';
-import { useChallenge, useLiveData } from './hooks/useLiveData';
+import { useChallenge, useSummary } from './hooks/useLiveData';
 import { Download } from './icons';
 import { audienceOf, timingOf } from './wording';
 
 export default function ChallengeResultsScreen({ navigation, route }) {
   const { id } = route.params;
   const detail = useChallenge(id);
-  const summary = useLiveData(`/challenges/${id}/summary`, { persist: false, staleTime: 0 });
+  const summary = useSummary(id);
   const [isExporting, setExporting] = useState(false);
   const challenge = detail.data;
 

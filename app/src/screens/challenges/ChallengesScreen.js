@@ -9,6 +9,8 @@ import Screen from '../../components/Screen';
 import { useMe } from '../../hooks/useMe';
 import { space } from '../../theme';
 import ChallengeCard from './components/ChallengeCard';
+import JustEnded from './components/JustEnded';
+import OrganiserCard from './components/OrganiserCard';
 import PagedList from './components/PagedList';
 import { useLiveList } from './hooks/useLiveData';
 
@@ -36,14 +38,15 @@ const FILTERS = [
   },
 ];
 
-const renderCard = ({ item }) => <ChallengeCard challenge={item} style={styles.card} />;
-
 export default function ChallengesScreen({ navigation, route }) {
   const isOrganiser = ['manager', 'admin'].includes(useMe()?.role);
   const filters = FILTERS.filter(({ isForOrganisers }) => isOrganiser || !isForOrganisers);
   const filter = filters.find(({ value }) => value === route.params?.filter) ?? filters[0];
   const query = useLiveList(`/challenges?filter=${filter.value}`);
   const show = (value) => navigation.setParams({ filter: value });
+
+  const ListedCard = filter.isForOrganisers ? OrganiserCard : ChallengeCard;
+  const renderCard = ({ item }) => <ListedCard challenge={item} style={styles.card} />;
 
   const create = (
     <Button
@@ -62,7 +65,7 @@ export default function ChallengesScreen({ navigation, route }) {
         subtitle="A little each day, together."
         action={isOrganiser && create}
       />
-      <ChipRow scroll label="Show" options={filters} value={filter.value} onChange={show} />
+      <ChipRow label="Show" options={filters} value={filter.value} onChange={show} />
     </>
   );
   const browse = filter.value === 'joined' && {
@@ -76,6 +79,7 @@ export default function ChallengesScreen({ navigation, route }) {
         query={query}
         header={header}
         empty={<EmptyState icon={Trophy} {...filter.empty} action={browse} />}
+        trail={filter.value === 'joined' && <JustEnded />}
         renderItem={renderCard}
       />
     </Screen>

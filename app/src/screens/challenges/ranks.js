@@ -1,4 +1,6 @@
 // How leaderboard rows are put into words. A row with `members` is a team's.
+import { goalsOf, unitOf } from '@wellbeing/rules/challenges/parts';
+import { progressOf } from '@wellbeing/rules/challenges/progress';
 import { joinFacts } from '../../data/activityText';
 import { formatNumber, plural } from '../../data/format';
 
@@ -10,6 +12,20 @@ export function ordinal(rank) {
 }
 
 export const isTeam = (row) => row.members !== undefined;
+
+export const ownMark = (row) => (isTeam(row) ? 'your team' : 'you');
+
+// Until somebody does something, everybody is first, which says nothing.
+export const hasPlace = ({ rank, progress, activeDays }) =>
+  rank > 1 || (rank === 1 && progress + activeDays > 0);
+
+export const PODIUM_PLACES = 3;
+
+// A podium of people who have done nothing yet, or of three among many in first place, would praise the alphabet.
+export const hasPodium = (rows) =>
+  rows.length >= PODIUM_PLACES &&
+  rows.slice(0, PODIUM_PLACES).every((row) => row.rank && row.progress > 0) &&
+  rows[PODIUM_PLACES]?.rank !== 1;
 
 export const peopleText = (count) => plural(count, 'person', 'people');
 
@@ -25,7 +41,7 @@ export const spokenRow = (row, isOwn, caption = captionOf(row)) =>
   [
     row.rank ? ordinal(row.rank) : 'Unranked',
     row.name,
-    isOwn && (isTeam(row) ? 'your team' : 'you'),
+    isOwn && ownMark(row),
     caption,
     `${row.progress}%`,
     activeDaysText(row.activeDays),
@@ -40,4 +56,20 @@ export function gapText({ rank, gap, progress, needs }) {
   // Teams' mean active days can differ by less than the tenth that is shown.
   const days = gap.activeDays > 0 ? activeDaysText(gap.activeDays) : 'Just';
   return `${days} behind ${ordinal(gap.rank)}`;
+}
+
+// The least of one unfinished part that would take the person past the next place up, if any would.
+export function overtakingText(challenge, { progress, gap }) {
+  if (!gap) return null;
+  const goals = goalsOf(challenge);
+  const { done, left } = challenge.mine;
+  const passes = (part, more) =>
+    progressOf(goals, { ...done, [part]: done[part] + more }) > progress + gap.progress;
+
+  const part = left.find((each) => passes(each.part, each.amount))?.part;
+  if (!part) return null;
+  let more = 1;
+  while (!passes(part, more)) more += 1;
+  const outcome = gap.rank === 1 ? 'in the lead' : `ahead of ${ordinal(gap.rank)} place`;
+  return `${formatNumber(more)} more ${unitOf(part, more)} would put you ${outcome}.`;
 }

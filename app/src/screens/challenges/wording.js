@@ -1,6 +1,6 @@
 // How a challenge, its parts and a person's standing in it are put into words.
 import { amountText, goalsOf, PARTS, partsIn } from '@wellbeing/rules/challenges/parts';
-import { CircleCheck } from '../../components/icons';
+import { CircleCheck, Trophy } from '../../components/icons';
 import { joinFacts } from '../../data/activityText';
 import { formatDay, plural } from '../../data/format';
 import { PILLARS } from '../../data/pillars';
@@ -33,6 +33,12 @@ export const audienceOf = ({ teamName }) => teamName ?? 'Whole company';
 export function partsOf(challenge) {
   const goals = goalsOf(challenge);
   return partsIn(goals).map((part) => ({ part, goal: goals[part], ...PART_LOOKS[part] }));
+}
+
+// A challenge that is mostly about one pillar wears its hue.
+export function lookOf(challenge) {
+  const parts = partsOf(challenge);
+  return parts.length > 2 ? { icon: Trophy, tone: 'brand' } : parts[0];
 }
 
 const signed = (part, amount) => `${amount < 0 ? '−' : '+'}${amountText(part, Math.abs(amount))}`;

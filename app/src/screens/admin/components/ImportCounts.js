@@ -1,9 +1,13 @@
 // What a staff file would change, or has changed.
+import { View } from 'react-native';
 import Card from '../../../components/Card';
 import Grid from '../../../components/Grid';
+import { Check, Eye } from '../../../components/icons';
+import IconTile from '../../../components/IconTile';
 import StatTile from '../../../components/StatTile';
 import Text from '../../../components/Text';
 import { formatNumber, plural } from '../../../data/format';
+import { layout } from '../../../theme';
 import useIsWide from '../hooks/useIsWide';
 
 const TEAMS_NAMED = 12;
@@ -13,9 +17,17 @@ export default function ImportCounts({ fileName, outcome, isApplied, children })
   const teamNames = newTeams.slice(0, TEAMS_NAMED).join(', ') + (newTeams.length > TEAMS_NAMED ? '…' : '.');
   return (
     <Card>
-      <Text variant="strong" role="status">
-        {isApplied ? `Imported ${fileName}` : `Preview of ${fileName}`}
-      </Text>
+      <View role="status" style={layout.row}>
+        <IconTile icon={isApplied ? Check : Eye} tone={isApplied ? 'success' : 'brand'} />
+        <View style={layout.grow}>
+          <Text variant="strong">{isApplied ? `Imported ${fileName}` : `Preview of ${fileName}`}</Text>
+          <Text>
+            {isApplied
+              ? 'Nobody has been mailed. Send the invitations from People.'
+              : 'Nothing has changed yet.'}
+          </Text>
+        </View>
+      </View>
       <Grid columns={useIsWide() ? 4 : 2}>
         <StatTile tinted tone="success" value={formatNumber(created)} label="New" />
         <StatTile tinted value={formatNumber(updated)} label="Updated" />

@@ -1,11 +1,12 @@
 // A field whose value is one record of a long list, or none. A value is { id, name }.
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Field from '../../../components/Field';
 import { ChevronDown, ChevronUp } from '../../../components/icons';
 import InputBox from '../../../components/InputBox';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { colors, layout, sizes } from '../../../theme';
+import { colors, layout, sizes, space } from '../../../theme';
 import SearchMatches from './SearchMatches';
 
 export default function SearchPicker({ label, noneLabel, value, error, onChange, ...source }) {
@@ -29,7 +30,7 @@ export default function SearchPicker({ label, noneLabel, value, error, onChange,
         onPress={() => setOpen(!isOpen)}
       >
         <InputBox invalid={Boolean(error)}>
-          <Text variant="reading" style={layout.grow}>
+          <Text variant="reading" style={styles.shown}>
             {shown}
           </Text>
           <Chevron size={sizes.icon} color={colors.hint} />
@@ -39,3 +40,7 @@ export default function SearchPicker({ label, noneLabel, value, error, onChange,
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  shown: { ...layout.grow, paddingVertical: space.sm },
+});

@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../../components/Button';
 import { Plus, Trophy } from '../../../components/icons';
 import { formatDayRange } from '../../../data/format';
+import { audienceOf, timingOf } from '../../challenges/wording';
 import PagedRecords from '../components/PagedRecords';
 import SectionHeading from '../components/SectionHeading';
 import { useAdminList } from '../hooks/useAdminData';
 
-const STATUS_NAMES = { draft: 'Draft', active: 'Published', ended: 'Ended' };
 const COLUMNS = [
   { title: 'Challenge', flex: 2.5, cell: (challenge) => challenge.title },
-  { title: 'For', flex: 1.5, cell: (challenge) => challenge.teamName ?? 'Whole company' },
+  { title: 'For', flex: 1.5, cell: audienceOf },
   { title: 'Dates', flex: 2, cell: (challenge) => formatDayRange(challenge.startsAt, challenge.endsAt) },
-  { title: 'Status', cell: (challenge) => STATUS_NAMES[challenge.status] },
+  { title: 'Status', flex: 1.6, cell: timingOf },
 ];
 const EMPTY = {
   icon: Trophy,

@@ -5,6 +5,7 @@ import { Building2, Clock, Pencil, Star } from '../../../components/icons';
 import QueryState from '../../../components/QueryState';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import { formatNumber } from '../../../data/format';
 import OrganisationForm from '../components/OrganisationForm';
 import SectionHeading from '../components/SectionHeading';
 import { useAdminData } from '../hooks/useAdminData';
@@ -27,8 +28,7 @@ export default function Organisation({ title }) {
             <Row
               icon={Star}
               title="XP per point"
-              hint="A 30-minute walk earns 60 XP."
-              value={String(organisation.pointsPerXp)}
+              hint={`${formatNumber(organisation.pointsPerXp)} XP make a point. A 30-minute walk earns 60 XP.`}
             />
             <Row icon={Clock} title="Time zone" hint={organisation.timezone} />
           </Section>

@@ -18,9 +18,9 @@ export default function Overview({ open }) {
         <>
           <Heading variant="title" title={name} subtitle="Your wellbeing programme at a glance." />
           <Grid columns={3}>
-            <StatTile value={formatNumber(counts.people)} label="People" />
+            <StatTile value={formatNumber(counts.people)} label={counts.people === 1 ? 'Person' : 'People'} />
             <StatTile value={formatNumber(counts.signedIn)} label="Signed in" />
-            <StatTile value={formatNumber(counts.teams)} label="Teams" />
+            <StatTile value={formatNumber(counts.teams)} label={counts.teams === 1 ? 'Team' : 'Teams'} />
           </Grid>
           {waiting.data?.items.length > 0 && (
             <Notice

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@wellbeing/rules/limits';
 import { useRef, useState } from 'react';
 import Button from '../../../components/Button';
+import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import Heading from '../../../components/Heading';
 import { ChevronUp, Search, Trophy } from '../../../components/icons';
@@ -10,17 +11,19 @@ import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { plural } from '../../../data/format';
 import { useSettledText } from '../../../hooks/useSettledText';
+import { useLargeText } from '../hooks/useLargeText';
 import { useLeaderboard } from '../hooks/useLeaderboard';
-import { peopleText } from '../ranks';
+import { hasPodium, peopleText, PODIUM_PLACES } from '../ranks';
 import BoardStatus from './BoardStatus';
 import OwnPlace from './OwnPlace';
 import PhaseNotice from './PhaseNotice';
-import Podium, { hasPodium, PODIUM_PLACES } from './Podium';
+import Podium from './Podium';
 import RankingRules from './RankingRules';
 import RankList from './RankList';
 
 // Few enough to fit on a small phone with the person in the middle.
 const NEIGHBOURS = { around: 'me', limit: 7 };
+const LONGEST_WITHOUT_SEARCH = 10;
 
 export default function Board({ challenge, view, viewSwitch }) {
   const navigation = useNavigation();
@@ -37,7 +40,9 @@ export default function Board({ challenge, view, viewSwitch }) {
     ? (team) => navigation.navigate('TeamMembers', { id, teamId: team.id })
     : undefined;
   // While the next rows are on their way, those shown may be from anywhere on the board.
-  const showsPodium = !isNearby && !search && !query.isPlaceholderData && hasPodium(items);
+  const isFromTop = !isNearby && !search && !query.isPlaceholderData;
+  const showsPodium = !useLargeText() && isFromTop && hasPodium(items);
+  const canSearch = !isNearby && (total > LONGEST_WITHOUT_SEARCH || typed !== '');
 
   function showNearby(next) {
     setNearby(next);
@@ -54,7 +59,7 @@ export default function Board({ challenge, view, viewSwitch }) {
       />
       <PhaseNotice challenge={challenge} />
       {viewSwitch}
-      {isNearby ? (
+      {isNearby && (
         <Button
           small
           variant="secondary"
@@ -62,7 +67,8 @@ export default function Board({ challenge, view, viewSwitch }) {
           title="Show from the top"
           onPress={() => showNearby(false)}
         />
-      ) : (
+      )}
+      {canSearch && (
         <SearchField
           label={isTeams ? 'Search teams' : 'Search by name'}
           maxLength={LIMITS.nameCharacters}
@@ -96,7 +102,14 @@ export default function Board({ challenge, view, viewSwitch }) {
         query={query}
         rows={showsPodium ? items.slice(PODIUM_PLACES) : items}
         header={header}
-        lead={showsPodium && <Podium rows={items} ownId={me?.id} onOpen={openTeam} />}
+        lead={
+          showsPodium && (
+            <Card flush>
+              <Podium rows={items} ownId={me?.id} onOpen={openTeam} />
+            </Card>
+          )
+        }
+        isUpcoming={phase === 'upcoming'}
         empty={empty}
         onRequest={isNearby}
         onOpen={openTeam}

@@ -1,34 +1,39 @@
 // On a challenge's page: the top of its leaderboard, the person's own row, and the way to the rest.
 import { useNavigation } from '@react-navigation/native';
-import { Trophy } from '../../../components/icons';
+import { hasEnded } from '@wellbeing/rules/challenges/schedule';
+import { Trophy, Users } from '../../../components/icons';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import { useLargeText } from '../hooks/useLargeText';
 import { useLeaderboard } from '../hooks/useLeaderboard';
-import { gapText, peopleText } from '../ranks';
+import { gapText, hasPlace, hasPodium, peopleText, PODIUM_PLACES } from '../ranks';
+import Podium from './Podium';
 import RankRow from './RankRow';
-
-const ROWS_SHOWN = 3;
 
 function hintOf(total) {
   if (total === undefined) return null;
   return total === 0 ? 'Nobody is on it yet' : `${peopleText(total)} on the board`;
 }
 
-export default function BoardPreview({ challenge: { id } }) {
+export default function BoardPreview({ challenge: { id, phase } }) {
   const navigation = useNavigation();
   const { items, me, total } = useLeaderboard(id, 'individual');
-  const top = items.slice(0, ROWS_SHOWN);
-  const isFurtherDown = me && !top.some((row) => row.id === me.id);
+  const showsPodium = !useLargeText() && hasEnded(phase) && hasPodium(items);
+  const isUpcoming = phase === 'upcoming';
+  const top = items.slice(0, PODIUM_PLACES).filter(hasPlace);
+  const isFurtherDown = me && hasPlace(me) && !top.some((row) => row.id === me.id);
 
   return (
     <Section title="Leaderboard">
-      {top.map((row) => (
-        <RankRow key={row.id} row={row} isOwn={row.id === me?.id} />
-      ))}
+      {showsPodium ? (
+        <Podium rows={items} ownId={me?.id} />
+      ) : (
+        top.map((row) => <RankRow key={row.id} row={row} isOwn={row.id === me?.id} />)
+      )}
       {isFurtherDown && <RankRow isOwn row={me} caption={gapText(me)} />}
       <Row
-        icon={Trophy}
-        title="See the leaderboard"
+        icon={isUpcoming ? Users : Trophy}
+        title={isUpcoming ? "See who's in" : 'See the leaderboard'}
         hint={hintOf(total)}
         onPress={() => navigation.navigate('Leaderboard', { id })}
       />

@@ -1,68 +1,57 @@
 // One challenge in a list: the person's progress once they have joined, and its targets until then.
-import { useNavigation } from '@react-navigation/native';
 import { amountText } from '@wellbeing/rules/challenges/parts';
-import { View } from 'react-native';
-import Card from '../../../components/Card';
-import { Trophy } from '../../../components/icons';
-import IconTile from '../../../components/IconTile';
+import { StyleSheet, View } from 'react-native';
 import Pill from '../../../components/Pill';
 import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
-import { joinFacts } from '../../../data/activityText';
 import { formatDayRange, plural } from '../../../data/format';
 import { layout } from '../../../theme';
-import { audienceOf, PACE_PILLS, partsOf, timingOf } from '../wording';
+import { lookOf, PACE_PILLS, partsOf } from '../wording';
+import CardFrame from './CardFrame';
 
 function whatIsLeft([first, ...others]) {
   return others.length > 0 ? `${first.text}, and ${plural(others.length, 'other part')}` : first?.text;
 }
 
-export default function ChallengeCard({ challenge, style }) {
-  const navigation = useNavigation();
-  const { id, title, phase, mine, startsAt, endsAt } = challenge;
-  const parts = partsOf(challenge);
-  const { icon, tone } = parts.length > 2 ? { icon: Trophy, tone: 'brand' } : parts[0];
-  const pace = PACE_PILLS[mine?.pace];
-  const nextStep = phase === 'running' && mine && whatIsLeft(mine.left);
+const renderTarget = ({ part, goal, tone, icon }) => (
+  <Pill key={part} tone={tone} icon={icon} label={amountText(part, goal)} />
+);
 
+export default function ChallengeCard({ challenge, style }) {
+  const { title, phase, mine, startsAt, endsAt } = challenge;
+  if (!mine || phase === 'upcoming') {
+    return (
+      <CardFrame challenge={challenge} style={style}>
+        <View style={layout.wrap}>{partsOf(challenge).map(renderTarget)}</View>
+      </CardFrame>
+    );
+  }
+
+  const { tone } = lookOf(challenge);
+  const pace = PACE_PILLS[mine.pace];
+  const nextStep = phase === 'running' && whatIsLeft(mine.left);
   return (
-    <Card style={style} onPress={() => navigation.navigate('ChallengeDetail', { id })}>
+    <CardFrame challenge={challenge} style={style}>
       <View style={layout.row}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={layout.grow}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption">{joinFacts(timingOf(challenge), audienceOf(challenge))}</Text>
+        <View aria-hidden style={layout.grow}>
+          <ProgressBar label={title} percent={mine.progress} tone={tone} />
         </View>
-        {mine && (
-          <Text variant="section" role="none" tone={tone}>
-            {mine.progress}%
-          </Text>
-        )}
+        <Text variant="strong" tone={tone}>
+          {mine.progress}%
+        </Text>
       </View>
-      {mine ? (
-        <>
-          <View aria-hidden>
-            <ProgressBar label={title} percent={mine.progress} tone={tone} />
-          </View>
-          <View style={layout.row}>
-            <Text variant="caption" style={layout.grow}>
-              {nextStep || formatDayRange(startsAt, endsAt)}
-            </Text>
-            {pace && <Pill {...pace} />}
-          </View>
-        </>
-      ) : (
-        <View style={layout.wrap}>
-          {parts.map((each) => (
-            <Pill
-              key={each.part}
-              tone={each.tone}
-              icon={each.icon}
-              label={amountText(each.part, each.goal)}
-            />
-          ))}
-        </View>
-      )}
-    </Card>
+      <View style={layout.wrap}>
+        <Text variant="caption" style={styles.next}>
+          {nextStep || formatDayRange(startsAt, endsAt)}
+        </Text>
+        {pace && <Pill {...pace} style={styles.pace} />}
+      </View>
+    </CardFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wide enough for a few words a line. Beside less room than that, the pill goes below.
+  next: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  pace: { alignSelf: 'center' },
+});

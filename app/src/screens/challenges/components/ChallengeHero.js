@@ -1,32 +1,36 @@
-// The top of a challenge's page: its name and dates, with the person's progress once they have joined.
+// The top of a challenge's page: its name and dates, with the person's progress once they are under way.
 import { StyleSheet, View } from 'react-native';
 import Hero from '../../../components/Hero';
-import { Clock, Users } from '../../../components/icons';
+import { Check, Clock, EyeOff, Users } from '../../../components/icons';
 import Pill from '../../../components/Pill';
 import ProgressRing from '../../../components/ProgressRing';
 import Text from '../../../components/Text';
 import { formatDayRange } from '../../../data/format';
 import { colors, layout, space } from '../../../theme';
-import { audienceOf, timingOf } from '../wording';
+import { audienceOf, lookOf, timingOf } from '../wording';
 
 export default function ChallengeHero({ challenge }) {
-  const { title, startsAt, endsAt, mine } = challenge;
+  const { title, phase, startsAt, endsAt, mine } = challenge;
+  const { tone } = lookOf(challenge);
+  const isUpcoming = phase === 'upcoming';
   return (
-    <Hero>
-      <Text variant="title" color={colors.white}>
+    <Hero tone={tone === 'brand' ? undefined : tone}>
+      <Text variant="title" color={colors.white} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
-      <View style={layout.row}>
+      <View style={styles.below}>
         <View style={styles.facts}>
           <Text color={colors.white}>{formatDayRange(startsAt, endsAt)}</Text>
-          <View style={mine ? styles.stacked : layout.wrap}>
+          <View style={layout.wrap}>
             <Pill onFill icon={Clock} label={timingOf(challenge)} />
             <Pill onFill icon={Users} label={audienceOf(challenge)} />
+            {mine && isUpcoming && <Pill onFill icon={Check} label="Joined" />}
+            {mine?.private && <Pill onFill icon={EyeOff} label="Private" />}
           </View>
         </View>
-        {mine && (
-          <ProgressRing onFill label="Your progress" percent={mine.progress} size={100} stroke={9}>
-            <Text variant="number" color={colors.white} allowFontScaling={false}>
+        {mine && !isUpcoming && (
+          <ProgressRing onFill label="Your progress" percent={mine.progress} size={92} stroke={8}>
+            <Text variant="title" role="none" color={colors.white} allowFontScaling={false}>
               {mine.progress}%
             </Text>
           </ProgressRing>
@@ -37,6 +41,6 @@ export default function ChallengeHero({ challenge }) {
 }
 
 const styles = StyleSheet.create({
+  below: { ...layout.row, gap: space.sm },
   facts: { ...layout.grow, gap: space.md },
-  stacked: { gap: space.sm },
 });

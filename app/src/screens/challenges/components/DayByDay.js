@@ -60,8 +60,11 @@ export default function DayByDay({ challenge }) {
               />
             </View>
           )}
+          <Text variant="caption" align="center">
+            Your overall progress as each day ended
+          </Text>
           <BarChart
-            label="Progress at the end of each day"
+            label="Progress"
             bars={days.map((day) => ({ label: formatDate(day, 'EEE'), value: progressAt(day) }))}
             format={(percent) => `${percent}%`}
             height={72}
@@ -82,7 +85,7 @@ export default function DayByDay({ challenge }) {
       <Row
         icon={List}
         title="What counted"
-        hint="Each activity, and why if it didn't"
+        hint="Each activity, with the reason"
         onPress={() => navigation.navigate('WhatCounted', { id })}
       />
     </Section>

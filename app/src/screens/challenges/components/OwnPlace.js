@@ -1,4 +1,5 @@
-// Pinned under a leaderboard: the person's own row, or their team's, or why they have none.
+// Pinned under a leaderboard: the person's own row, or their team's, or why they have none, or Join.
+import { hasEnded } from '@wellbeing/rules/challenges/schedule';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import { ChevronUp } from '../../../components/icons';
@@ -6,21 +7,25 @@ import Text from '../../../components/Text';
 import { colors, layout, radius, space, tones } from '../../../theme';
 import { LocateFixed } from '../icons';
 import { gapText } from '../ranks';
+import JoinButton from './JoinButton';
 import RankRow from './RankRow';
 
-function absenceOf({ mine, canJoin }, view) {
+function absenceOf({ mine, phase }, view) {
   if (mine?.private) return "You're taking part privately, so you're on no board.";
   if (mine)
     return view === 'team' ? "You don't count for a team in this challenge." : "You're not on this board.";
-  return canJoin ? 'Join the challenge to take your place here.' : "You didn't take part in this one.";
+  return hasEnded(phase) ? "You didn't take part in this one." : "You aren't taking part in this one.";
 }
 
 export default function OwnPlace({ challenge, view, row, isNearby, onNearby }) {
+  if (challenge.canJoin) return <JoinButton challenge={challenge} />;
+  if (challenge.phase === 'upcoming') return <Text align="center">Ranks appear on the first day.</Text>;
   if (!row) return <Text align="center">{absenceOf(challenge, view)}</Text>;
   return (
     <View testID="own-place" style={styles.place}>
       <RankRow
         isOwn
+        isPinned
         row={row}
         name={view === 'team' ? 'Your team' : 'You'}
         caption={gapText(row)}
@@ -44,6 +49,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.sm,
     paddingRight: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.card,
   },
 });

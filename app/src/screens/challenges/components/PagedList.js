@@ -12,8 +12,17 @@ const STAY_PUT = { disabled: true };
 
 const idOf = ({ id }) => id;
 
-// `lead` sits between the state and the rows. With `onRequest`, further pages wait to be asked for.
-export default function PagedList({ query, rows = query.items, header, lead, empty, onRequest, ...list }) {
+// `lead` sits between the state and the rows, and `trail` after them. With `onRequest`, further pages wait to be asked for.
+export default function PagedList({
+  query,
+  rows = query.items,
+  header,
+  lead,
+  trail,
+  empty,
+  onRequest,
+  ...list
+}) {
   const [isPulled, setPulled] = useState(false);
   const isRefused = query.error?.refused;
 
@@ -35,7 +44,14 @@ export default function PagedList({ query, rows = query.items, header, lead, emp
           <QueryState query={query}>{() => (query.items.length === 0 ? empty : lead)}</QueryState>
         </View>
       }
-      ListFooterComponent={isRefused ? null : <LoadMore query={query} />}
+      ListFooterComponent={
+        isRefused ? null : (
+          <>
+            <LoadMore query={query} />
+            {trail}
+          </>
+        )
+      }
       onEndReached={onRequest ? undefined : query.loadMore}
       onEndReachedThreshold={1}
       refreshing={isPulled}

@@ -22,7 +22,8 @@ function whatIsLeft({ mine }, part) {
 }
 
 export default function PartsCard({ challenge }) {
-  const { mine } = challenge;
+  // Before the first day there is nothing to show but what it asks.
+  const mine = challenge.phase !== 'upcoming' && challenge.mine;
   const parts = partsOf(challenge);
   const pace = PACE_PILLS[mine?.pace];
 

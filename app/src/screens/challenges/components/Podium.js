@@ -1,26 +1,19 @@
 // The first three on a leaderboard. Those who share a place stand equally high.
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../../components/Avatar';
-import Card from '../../../components/Card';
 import Text from '../../../components/Text';
 import { colors, layout, radius, space, tones } from '../../../theme';
 import { Crown } from '../icons';
-import { activeDaysText, captionOf, isTeam, ordinal } from '../ranks';
+import { activeDaysText, captionOf, isTeam, ordinal, PODIUM_PLACES } from '../ranks';
 import RankFrame from './RankFrame';
 
-export const PODIUM_PLACES = 3;
-
 const STEPS = {
-  1: { height: 104, hue: colors.star, tint: tones.warning.tint },
-  2: { height: 86, hue: colors.disabled, tint: tones.neutral.tint },
-  3: { height: 72, hue: tones.body.bright[0], tint: tones.body.tint },
+  1: { height: 116, hue: colors.star, tint: tones.warning.tint },
+  2: { height: 94, hue: colors.disabled, tint: tones.neutral.tint },
+  3: { height: 76, hue: tones.body.bright[0], tint: tones.body.tint },
 };
 // First in the middle, while a screen reader still hears them in rank order.
 const SHIFTS = ['33.333%', '-33.333%', 0];
-
-// A podium of people who have done nothing yet would praise the alphabet.
-export const hasPodium = (rows) =>
-  rows.length >= PODIUM_PLACES && rows.slice(0, PODIUM_PLACES).every((row) => row.rank && row.progress > 0);
 
 export default function Podium({ rows, ownId, onOpen }) {
   const [third, fourth] = rows.slice(PODIUM_PLACES - 1);
@@ -39,7 +32,7 @@ export default function Podium({ rows, ownId, onOpen }) {
         {row.rank === 1 && <Crown size={20} color={tones.warning.ink} fill={colors.star} />}
         <Avatar name={row.name} size={row.rank === 1 ? 52 : 44} tone={isOwn ? 'spirit' : 'brand'} />
         <View style={styles.name}>
-          <Text variant="label" align="center" numberOfLines={2}>
+          <Text variant="label" align="center" numberOfLines={3}>
             {isOwn && !isTeam(row) ? 'You' : row.name}
           </Text>
           <Text variant="tiny" align="center" numberOfLines={2}>
@@ -67,22 +60,22 @@ export default function Podium({ rows, ownId, onOpen }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.podium}>
       <View style={styles.places}>{rows.slice(0, PODIUM_PLACES).map(renderPlace)}</View>
       {fourth?.rank === third.rank && (
         <Text variant="caption" align="center">
           {ordinal(third.rank)} place is shared with more below.
         </Text>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, paddingTop: space.lg },
+  podium: { gap: space.md, padding: space.md, paddingTop: space.lg },
   places: { flexDirection: 'row', alignItems: 'flex-end' },
   place: { ...layout.grow, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
-  name: { alignSelf: 'stretch', marginHorizontal: -space.xs },
+  name: { alignSelf: 'stretch' },
   step: {
     ...layout.centred,
     alignSelf: 'stretch',

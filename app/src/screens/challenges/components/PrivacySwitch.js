@@ -7,7 +7,11 @@ export default function PrivacySwitch(props) {
     <SwitchRow
       icon={EyeOff}
       title="Take part privately"
-      hint="You are on no leaderboard, and in no team's average."
+      hint={
+        props.value
+          ? "You are on no leaderboard, and in no team's average."
+          : "Turn on to stay off the leaderboards and out of your team's average."
+      }
       {...props}
     />
   );

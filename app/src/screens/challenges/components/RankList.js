@@ -1,12 +1,16 @@
 // A leaderboard's rows, drawn as one long card.
 import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../../theme';
+import EntrantRow from './EntrantRow';
 import PagedList from './PagedList';
 import RankRow from './RankRow';
 
-export default function RankList({ query, rows = query.items, onOpen, ...list }) {
+// A null `caption` leaves out the team under each name.
+export default function RankList({ query, rows = query.items, isUpcoming, caption, onOpen, ...list }) {
+  const Entry = isUpcoming ? EntrantRow : RankRow;
   const renderRow = ({ item, index }) => (
-    <RankRow
+    <Entry
+      caption={caption}
       row={item}
       isOwn={item.id === query.me?.id}
       onPress={onOpen && (() => onOpen(item))}

@@ -1,4 +1,4 @@
-// One leaderboard, a page at a time. `narrowing` is any of `search`, `around` with `limit`, and `teamId`.
+// One leaderboard, a page at a time, or none without an id. `narrowing` is any of `search`, `around` with `limit`, and `teamId`.
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useLiveList } from './useLiveData';
@@ -11,7 +11,10 @@ function withoutRepeats(rows) {
 
 export function useLeaderboard(challengeId, view, narrowing = {}) {
   const path = `/challenges/${challengeId}/leaderboard?${new URLSearchParams({ view, ...narrowing })}`;
-  const query = useLiveList(path, { persist: !narrowing.search, placeholderData: keepPreviousData });
+  const query = useLiveList(challengeId && path, {
+    persist: !narrowing.search,
+    placeholderData: keepPreviousData,
+  });
   const items = useMemo(() => withoutRepeats(query.items), [query.items]);
   const { me, total } = query.data?.pages[0] ?? {};
   return { ...query, items, me, total };

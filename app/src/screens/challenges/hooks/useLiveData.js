@@ -18,3 +18,7 @@ export const useLiveData = (path, options) => useServerData(path, { ...useFollow
 export const useLiveList = (path, options) => usePagedData(path, { ...useFollowing(), ...options });
 
 export const useChallenge = (id) => useLiveData(id ? `/challenges/${id}` : null);
+
+// An organiser's counts, which are never kept on the device.
+export const useSummary = (id) =>
+  useLiveData(id ? `/challenges/${id}/summary` : null, { persist: false, staleTime: 0 });

@@ -53,7 +53,7 @@ function figuresOf(team) {
                 tone="spirit"
                 label="Average score"
                 value={team.averageScore.toFixed(1)}
-                unit="of 5"
+                unit={'of\u00a05'}
               />
             )}
           </Grid>

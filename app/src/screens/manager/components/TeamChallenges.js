@@ -6,7 +6,7 @@ import { Trophy } from '../../../components/icons';
 import LoadMore from '../../../components/LoadMore';
 import QueryState from '../../../components/QueryState';
 import { usePagedData } from '../../../hooks/usePagedData';
-import ChallengeCard from '../../challenges/components/ChallengeCard';
+import OrganiserCard from '../../challenges/components/OrganiserCard';
 
 export default function TeamChallenges({ teamId }) {
   const list = usePagedData(`/challenges?filter=all&limit=${LIMITS.pageRows}`, { persist: false });
@@ -16,14 +16,9 @@ export default function TeamChallenges({ teamId }) {
   );
   return (
     <>
-      <Heading
-        title="Team challenges"
-        subtitle={
-          challenges.some(({ mine }) => mine) && "Progress here is your own. Open one for the team's."
-        }
-      />
+      <Heading title="Team challenges" />
       {challenges.map((challenge) => (
-        <ChallengeCard key={challenge.id} challenge={challenge} />
+        <OrganiserCard key={challenge.id} challenge={challenge} />
       ))}
       {list.data ? challenges.length === 0 && none : <QueryState query={list} />}
       <LoadMore query={list} title="Look for earlier ones" />
