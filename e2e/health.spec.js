@@ -8,9 +8,11 @@ test.describe('in the demo', () => {
 
   test('samples show a copy being skipped and a late workout arriving', async ({ page, server }) => {
     const me = await server.addPerson();
-    await signIn(page, me, 'settings');
+    await signIn(page, me, 'log');
+    await button(page, /^Use a watch or fitness app/).click();
     await expect(page.getByText(/These are samples/)).toBeVisible();
     await page.getByRole('switch', { name: 'Sync workouts' }).click();
+    await expectAccessible(page);
     await button(page, 'Next').click();
     await expectAccessible(page);
     await button(page, 'Turn on sync').click();
@@ -29,6 +31,11 @@ test.describe('in the demo', () => {
     await button(page, /^Swimming/).click();
     await expect(page).toHaveURL(/activit/);
     await expect(page.getByText(/Sample Watch/).filter({ visible: true })).toHaveCount(1);
+    await expectAccessible(page);
+
+    await page.goto('/app/log');
+    await button(page, /^Synced workouts/).click();
+    await expect(page.getByRole('heading', { name: 'Recent workouts' })).toBeVisible();
   });
 });
 

@@ -1,4 +1,5 @@
 // Signing in and out in a browser, and what a new employee finds.
+import { runningChallenge } from './support/challenges.js';
 import { expect, expectAccessible, signIn, signInWithCode, test } from './support/index.js';
 
 const emailField = (page) => page.getByRole('textbox', { name: 'Work email' });
@@ -12,6 +13,7 @@ async function sendEmail(page, email, screen = '') {
 }
 
 test('Acceptance 1: New employee sees an empty start', async ({ page, server }) => {
+  await runningChallenge(server.admin);
   const { email } = await server.invite({ displayName: 'Noor Haddad' });
   await signInWithCode(page, server, email);
 
@@ -19,6 +21,7 @@ test('Acceptance 1: New employee sees an empty start', async ({ page, server }) 
   await expect(page.getByRole('heading', { name: 'Level 1', exact: true })).toBeVisible();
   await expect(page.getByText('0 XP', { exact: true })).toBeVisible();
   await expect(page.getByText('0 points', { exact: true })).toBeVisible();
+  await expect(page.getByText('No challenges joined')).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -1,5 +1,6 @@
 // A labelled button. While busy it shows a spinner and ignores presses.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useRoom';
 import { colors, layout, radius, shadows, sizes, space, tones } from '../theme';
 import Gradient from './Gradient';
 import Text from './Text';
@@ -26,6 +27,7 @@ export default function Button({
 }) {
   const ink = disabled ? colors.hint : inkOf(variant, tone);
   const isBare = variant === 'plain' || variant === 'destructive';
+  const hasIcons = !useIsLargeText();
   return (
     <Touchable
       label={label}
@@ -44,11 +46,11 @@ export default function Button({
     >
       {variant === 'main' && !disabled && <Gradient colors={tones[tone].fill} style={styles.fill} />}
       <View style={[styles.content, busy && styles.hidden]}>
-        {Icon && <Icon size={small ? 16 : sizes.icon} color={ink} />}
+        {hasIcons && Icon && <Icon size={small ? 16 : sizes.icon} color={ink} />}
         <Text variant={small ? 'label' : 'strong'} color={ink} align="center" style={styles.title}>
           {title}
         </Text>
-        {TrailingIcon && <TrailingIcon size={small ? 16 : sizes.icon} color={ink} />}
+        {hasIcons && TrailingIcon && <TrailingIcon size={small ? 16 : sizes.icon} color={ink} />}
       </View>
       {busy && <ActivityIndicator aria-hidden color={ink} style={StyleSheet.absoluteFill} />}
     </Touchable>

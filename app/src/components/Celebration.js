@@ -1,7 +1,7 @@
 // The dialog for a big moment: a gold disc, confetti and a buzz.
 import * as Haptics from 'expo-haptics';
 import { useEffect } from 'react';
-import { Animated, Platform, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Platform, StyleSheet } from 'react-native';
 import useAnimatedNumber from '../hooks/useAnimatedNumber';
 import { gradients, layout, radius, space, tones } from '../theme';
 import Button from './Button';
@@ -10,6 +10,7 @@ import DialogFrame from './DialogFrame';
 import Gradient from './Gradient';
 import Heading from './Heading';
 import { Trophy } from './icons';
+import Scroller from './Scroller';
 import Shower from './Shower';
 
 export default function Celebration({
@@ -34,7 +35,7 @@ export default function Celebration({
   );
   return (
     <DialogFrame label={title} onClose={onClose} overlay={overlay}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <Animated.View aria-hidden style={[styles.ring, { transform: [{ scale }] }]}>
           <Gradient colors={gradients.gold} direction="diagonal" style={styles.disc}>
             <Icon size={46} color={tones.warning.ink} />
@@ -42,7 +43,7 @@ export default function Celebration({
         </Animated.View>
         <Heading variant="title" align="center" title={title} subtitle={message} />
         {children}
-      </ScrollView>
+      </Scroller>
       <Button title={buttonTitle} onPress={onClose} style={styles.button} />
     </DialogFrame>
   );
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   disc: { ...layout.centred, width: 96, height: 96, borderRadius: radius.pill },
-  button: { margin: space.xxl, marginTop: 0 },
+  button: { margin: space.xxl, marginTop: space.md },
 });

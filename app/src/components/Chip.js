@@ -5,7 +5,7 @@ import Gradient from './Gradient';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Chip({ label, icon: Icon, selected, tone = 'brand', ...props }) {
+export default function Chip({ label, icon: Icon, selected, tone = 'brand', stretched, ...props }) {
   const ink = selected ? colors.white : colors.secondary;
   return (
     <Touchable
@@ -15,7 +15,7 @@ export default function Chip({ label, icon: Icon, selected, tone = 'brand', ...p
       style={styles.target}
       {...props}
     >
-      <View style={styles.chip}>
+      <View style={[styles.chip, stretched && styles.stretched]}>
         {selected && <Gradient colors={tones[tone].fill} style={styles.fill} />}
         {Icon && (
           <View>
@@ -31,7 +31,7 @@ export default function Chip({ label, icon: Icon, selected, tone = 'brand', ...p
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.pill },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2, borderRadius: radius.pill },
   chip: {
     ...layout.centred,
     flexDirection: 'row',
@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Its container gives it its width.
+  stretched: { paddingHorizontal: space.xs },
   fill: { ...layout.cover, margin: -1, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 });

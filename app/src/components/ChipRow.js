@@ -1,11 +1,15 @@
 // A choice of one from a few chips, which wrap or scroll sideways.
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useRoom';
 import { space } from '../theme';
 import Chip from './Chip';
 
 export default function ChipRow({ label, options, value, onChange, tone, scroll }) {
+  // With large text, most of the choices would be out of sight.
+  const isLarge = useIsLargeText();
+  const scrolls = scroll && !isLarge;
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, scroll ? styles.inset : styles.wrap]}>
+    <View role="radiogroup" aria-label={label} style={[styles.row, scrolls ? styles.inset : styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -19,7 +23,7 @@ export default function ChipRow({ label, options, value, onChange, tone, scroll 
       ))}
     </View>
   );
-  if (!scroll) return chips;
+  if (!scrolls) return chips;
   return (
     <ScrollView
       horizontal

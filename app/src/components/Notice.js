@@ -33,7 +33,16 @@ export default function Notice({ tone = 'brand', icon, title, message, action })
 }
 
 const styles = StyleSheet.create({
-  notice: { ...layout.row, paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.field },
-  words: { ...layout.grow, paddingVertical: space.md },
-  action: { maxWidth: '40%', paddingHorizontal: space.xs },
+  notice: {
+    ...layout.row,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
+  // An action that would squeeze the words goes beneath them.
+  words: { flexGrow: 1, flexBasis: '55%', minWidth: 0, paddingVertical: space.md },
+  action: { maxWidth: '100%', paddingHorizontal: space.xs },
 });

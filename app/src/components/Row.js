@@ -1,5 +1,6 @@
 // A line of a list: icon tile, title, hint, and a value, a control or a chevron.
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useRoom';
 import { colors, layout, sizes, space } from '../theme';
 import { ChevronRight } from './icons';
 import IconTile from './IconTile';
@@ -8,10 +9,12 @@ import Touchable from './Touchable';
 
 export default function Row({ icon, leading, tone, title, hint, value, trailing, style, ...props }) {
   const Container = props.onPress ? Touchable : View;
+  // Large text takes the icon's place, and sends anything wide at the end to a line of its own.
+  const isLarge = useIsLargeText();
   return (
-    <Container style={[styles.row, style]} {...props}>
-      {icon ? <IconTile icon={icon} tone={tone} size={44} /> : leading}
-      <View style={layout.grow}>
+    <Container style={[styles.row, isLarge && styles.wrapping, style]} {...props}>
+      {icon ? !isLarge && <IconTile icon={icon} tone={tone} size={44} /> : leading}
+      <View style={isLarge ? styles.wideWords : layout.grow}>
         <Text variant="strong" weight="500" tone={tone === 'danger' ? tone : undefined}>
           {title}
         </Text>
@@ -25,4 +28,6 @@ export default function Row({ icon, leading, tone, title, hint, value, trailing,
 
 const styles = StyleSheet.create({
   row: { ...layout.row, minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.md },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: space.xs },
+  wideWords: { flexGrow: 1, flexBasis: '58%', minWidth: 0 },
 });

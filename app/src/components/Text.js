@@ -4,7 +4,7 @@ import { tones, typography } from '../theme';
 
 const HEADING_LEVELS = { title: 1, section: 2 };
 // Display sizes are large already, and would leave the screen if they doubled.
-const LARGEST_SCALE = { timer: 1.1, score: 1.2, number: 1.5 };
+const LARGEST_SCALE = { timer: 1.1, score: 1.2, number: 1.5, title: 1.6 };
 
 export default function Text({ variant = 'body', tone, color, weight, align, style, ...props }) {
   const level = HEADING_LEVELS[variant];

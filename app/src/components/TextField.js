@@ -45,6 +45,8 @@ export default function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          // It grows with its text. While it can scroll itself, iOS leaves it under the keyboard.
+          scrollEnabled={props.multiline ? false : undefined}
           {...props}
         />
         {suffix ? <Text>{suffix}</Text> : trailing}

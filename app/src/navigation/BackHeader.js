@@ -38,7 +38,14 @@ export default function BackHeader({ variant, title, action, onBack, close, colu
         </View>
         <View style={layout.grow}>
           {title ? (
-            <Text variant="section" aria-level={1} color={ink} align="center" numberOfLines={2}>
+            <Text
+              variant="section"
+              aria-level={1}
+              color={ink}
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           ) : null}

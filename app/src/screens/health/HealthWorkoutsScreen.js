@@ -7,8 +7,8 @@ import Loading from '../../components/Loading';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import { useMe } from '../../hooks/useMe';
 import { usePagedData } from '../../hooks/usePagedData';
+import { useUnits } from '../../hooks/useUnits';
 import { useHealthSync } from '../../stores/healthSync';
 import { layout, space } from '../../theme';
 import SyncAdvice from './components/SyncAdvice';
@@ -25,8 +25,8 @@ function withRejected({ items, hasNextPage }, rejected) {
   );
 }
 
-export default function HealthWorkoutsScreen() {
-  const units = useMe()?.units ?? 'km';
+export default function HealthWorkoutsScreen({ navigation }) {
+  const units = useUnits();
   const on = useHealthSync((sync) => sync.on);
   const rejected = useHealthSync((sync) => sync.rejected);
   const query = usePagedData('/imports', { staleTime: 0 });
@@ -51,6 +51,7 @@ export default function HealthWorkoutsScreen() {
           ? 'Record one with your watch or a fitness app, and it will appear here.'
           : 'Turn on health sync in Settings to bring them in from your watch and other apps.'
       }
+      action={!on && { title: 'Open Settings', onPress: () => navigation.navigate('Settings') }}
     />
   );
 

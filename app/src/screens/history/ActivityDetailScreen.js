@@ -49,20 +49,20 @@ export default function ActivityDetailScreen({ navigation, route }) {
   }
 
   const editor = editorOf(activity);
+  const footer = editor && (
+    <Button
+      variant="secondary"
+      icon={editor.icon}
+      title={editor.title}
+      onPress={() => navigation.navigate(editor.screen, editor.params)}
+    />
+  );
   return (
-    <Screen title="Activity">
+    <Screen title="Activity" footer={footer}>
       <ActivityFacts activity={activity} />
       <RoutePreview activity={activity} />
       <XpStory activity={activity} />
       <CountedToward activity={activity} />
-      {editor && (
-        <Button
-          variant="secondary"
-          icon={editor.icon}
-          title={editor.title}
-          onPress={() => navigation.navigate(editor.screen, editor.params)}
-        />
-      )}
       {activity.durationSec > 0 && <DeleteActivity activity={activity} onDeleting={setDeleting} />}
     </Screen>
   );

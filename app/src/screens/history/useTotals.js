@@ -5,11 +5,12 @@ import { useActivities } from '../../hooks/useActivities';
 import { useQueued } from '../../hooks/useQueued';
 import { useServerData } from '../../hooks/useServerData';
 
+const totalsOn = (day, activities) => totalsOf(activities.filter((activity) => activity.day === day));
+
 // How the queue changes each day. Only a day whose activities are all on the device can be worked out.
 function usePendingChanges() {
   const { items, fetched, hasAllOf } = useActivities();
   const days = new Set(useQueued().flatMap(({ meta }) => [meta.activity?.day, meta.previous?.day]));
-  const totalsOn = (day, activities) => totalsOf(activities.filter((activity) => activity.day === day));
   return [...days]
     .filter((day) => day && hasAllOf(day))
     .map((day) => ({ day, ...subtractTotals(totalsOn(day, items), totalsOn(day, fetched)) }));
@@ -18,12 +19,21 @@ function usePendingChanges() {
 const sumWhere = (rows, matches, start = NO_TOTALS) =>
   rows.filter(({ day }) => matches(day)).reduce(addTotals, start);
 
-// `totals` is undefined until the month has been fetched.
+// Stands in for a month that was never fetched, when the device has all of its activities.
+function useDaysOnDevice(month) {
+  const { data, fetched, hasAllOf } = useActivities();
+  if (!data || !hasAllOf(`${month}-01`)) return undefined;
+  const days = new Set(fetched.map(({ day }) => day));
+  return [...days].map((day) => ({ day, ...totalsOn(day, fetched) }));
+}
+
+// `totals` is undefined until the month is known.
 export function useMonthTotals(month) {
-  const { data } = useServerData(`/history/${month}`);
-  const rows = [...(data?.days ?? []), ...usePendingChanges()];
+  const daysOnDevice = useDaysOnDevice(month);
+  const days = useServerData(`/history/${month}`).data?.days ?? daysOnDevice;
+  const rows = [...(days ?? []), ...usePendingChanges()];
   return {
-    totals: data && sumWhere(rows, (day) => monthOf(day) === month),
+    totals: days && sumWhere(rows, (day) => monthOf(day) === month),
     totalsOn: (wanted) => sumWhere(rows, (day) => day === wanted),
   };
 }

@@ -1,4 +1,5 @@
 // Home: where the person stands, what is waiting for them today, and the way to everything else.
+import { StyleSheet, View } from 'react-native';
 import Grid from '../../components/Grid';
 import GridTile from '../../components/GridTile';
 import { Award, Gift } from '../../components/icons';
@@ -6,6 +7,7 @@ import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import { plural } from '../../data/format';
 import { useHome } from '../../hooks/useHome';
+import { space } from '../../theme';
 import NewBadges from '../badges/components/NewBadges';
 import ActiveChallenges from '../challenges/components/ActiveChallenges';
 import GoalCard from '../goal/GoalCard';
@@ -30,32 +32,45 @@ export default function HomeScreen({ navigation }) {
   }
 
   return (
-    <Screen variant="tab" onRefresh={home.refetch}>
-      <Greeting me={me} />
-      <LevelCard me={me} />
-      <SyncStatus />
-      <UnfinishedRecording />
-      <NewBadges />
-      <QuickRepeat />
+    <Screen variant="tab" onRefresh={home.refetch} contentStyle={styles.groups}>
+      <View style={styles.group}>
+        <Greeting me={me} />
+        <UnfinishedRecording />
+        <LevelCard me={me} />
+        <SyncStatus />
+        <NewBadges />
+      </View>
+      <View style={styles.group}>
+        <QuickRepeat />
+      </View>
       <QuestionCard />
-      <ActiveChallenges />
-      <GoalCard />
-      <Grid>
-        <GridTile
-          icon={Award}
-          tone="warning"
-          title="Badges"
-          hint="See what's next"
-          onPress={() => navigation.navigate('Badges')}
-        />
-        <GridTile
-          icon={Gift}
-          tone="success"
-          title="Rewards"
-          hint={me.points > 0 ? `Spend ${plural(me.points, 'point')}` : 'See what points buy'}
-          onPress={() => navigation.navigate('Rewards')}
-        />
-      </Grid>
+      <View style={styles.group}>
+        <ActiveChallenges />
+      </View>
+      <View style={styles.group}>
+        <GoalCard />
+        <Grid>
+          <GridTile
+            icon={Award}
+            tone="warning"
+            title="Badges"
+            hint="See what's next"
+            onPress={() => navigation.navigate('Badges')}
+          />
+          <GridTile
+            icon={Gift}
+            tone="success"
+            title="Rewards"
+            hint={me.points > 0 ? `Spend ${plural(me.points, 'point')}` : 'See what points buy'}
+            onPress={() => navigation.navigate('Rewards')}
+          />
+        </Grid>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { gap: space.xxl },
+  group: { gap: space.md },
+});

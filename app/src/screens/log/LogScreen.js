@@ -9,8 +9,9 @@ import BodyChoices from './components/BodyChoices';
 import InAppChoices from './components/InAppChoices';
 import SearchResults from './components/SearchResults';
 
-export default function LogScreen({ navigation }) {
-  const [pillar, setPillar] = useState('body');
+export default function LogScreen({ navigation, route }) {
+  const suggested = PILLAR_OPTIONS.find(({ value }) => value === route.params?.pillar);
+  const [pillar, setPillar] = useState(suggested?.value ?? 'body');
   const [query, setQuery] = useState('');
 
   return (

@@ -10,6 +10,7 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import { useIsInFront } from '../../../hooks/useIsInFront';
 import { useNow } from '../../../hooks/useNow';
+import { useIsCramped } from '../../../hooks/useRoom';
 import { worksInBackground } from '../../../services/location/gps';
 import { setBuddy } from '../../../stores/recording';
 import BuddySwitch from '../../log/components/BuddySwitch';
@@ -27,6 +28,7 @@ export default function LiveRecording({ recording, fixes, location, saving }) {
   const { typeId, watch } = recording;
   const paused = isPaused(watch);
   const isInFront = useIsInFront();
+  const isCramped = useIsCramped();
   const now = useNow(!paused && isInFront);
   const durationSec = Math.floor(activeMs(watch, now) / 1000);
   const isExpiring = now - watch.startedAt > RESUMABLE_DAYS * DAY_MS;
@@ -69,6 +71,7 @@ export default function LiveRecording({ recording, fixes, location, saving }) {
         <LocationBlocked location={location} />
       ) : (
         <MapPanel
+          compact={isCramped}
           placeholder="The signal is best outdoors, under open sky."
           status={signalStatus(watch, fixes.at(-1), now)}
         >

@@ -5,9 +5,9 @@ import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { colors, layout, radius, space } from '../../../theme';
 
-export default function MapPanel({ placeholder, status, children }) {
+export default function MapPanel({ placeholder, status, compact, children }) {
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, compact && styles.compact]}>
       {children ?? (
         <>
           <Route size={40} strokeWidth={1.5} color={colors.fieldBorder} />
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
     overflow: 'hidden',
   },
+  compact: { minHeight: 112 },
   status: { position: 'absolute', top: space.md, left: space.md },
 });

@@ -2,7 +2,6 @@
 import { activityType } from '@wellbeing/rules/catalogue';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
-import Grid from '../../../components/Grid';
 import StatTile from '../../../components/StatTile';
 import Text from '../../../components/Text';
 import { formatClock, formatDistance, formatPace, formatSpeed } from '../../../data/format';
@@ -28,16 +27,21 @@ export default function RecordingNumbers({ typeId, durationSec, distanceM }) {
         <Text variant="score">{formatClock(durationSec)}</Text>
         <Text variant="caption">Time</Text>
       </View>
-      <Grid>
+      <View style={styles.figures}>
         {Object.entries(figures).map(([label, figure]) => {
           const [value, unit] = figure.split(' ');
-          return <StatTile key={label} tinted tone="body" label={label} value={value} unit={unit} />;
+          return (
+            <View key={label} style={layout.grow}>
+              <StatTile tinted tone="body" label={label} value={value} unit={unit} />
+            </View>
+          );
         })}
-      </Grid>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
+  figures: { flexDirection: 'row', gap: space.md },
 });

@@ -7,6 +7,7 @@ import ChipRow from '../../../components/ChipRow';
 import { Pencil, Play } from '../../../components/icons';
 import Screen from '../../../components/Screen';
 import { iconOf } from '../../../data/activityIcons';
+import { useIsCramped } from '../../../hooks/useRoom';
 import { worksInBackground } from '../../../services/location/gps';
 import { startRecording } from '../../../stores/recording';
 import { toast } from '../../../stores/toast';
@@ -30,6 +31,7 @@ const ADVICE = worksInBackground
 export default function RecordingSetup({ suggestedTypeId, location }) {
   const navigation = useNavigation();
   const [typeId, setTypeId] = useState(activityType(suggestedTypeId)?.gps ? suggestedTypeId : 'running');
+  const isCramped = useIsCramped();
   const [buddy, setBuddy] = useState(false);
 
   async function start() {
@@ -58,8 +60,8 @@ export default function RecordingSetup({ suggestedTypeId, location }) {
       footer={<Button title="Start" tone="body" icon={Play} busy={!location.access} onPress={start} />}
     >
       <ChipRow label="Activity" tone="body" options={CHOICES} value={typeId} onChange={setTypeId} />
-      <MapPanel placeholder={ADVICE} />
-      <RecordingNumbers typeId={typeId} durationSec={0} distanceM={0} />
+      <MapPanel compact={isCramped} placeholder={ADVICE} />
+      {!isCramped && <RecordingNumbers typeId={typeId} durationSec={0} distanceM={0} />}
       <BuddySwitch value={buddy} onChange={setBuddy} />
     </Screen>
   );

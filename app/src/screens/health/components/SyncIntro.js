@@ -7,6 +7,7 @@ import Gradient from '../../../components/Gradient';
 import { ArrowRight, HeartPulse, ShieldCheck } from '../../../components/icons';
 import Scroller from '../../../components/Scroller';
 import Text from '../../../components/Text';
+import { useIsCramped } from '../../../hooks/useRoom';
 import { colors, gradients, layout, radius, space } from '../../../theme';
 import { WHAT_IS_READ, WHO_SEES_IT } from '../privacyFacts';
 import Fact from './Fact';
@@ -19,6 +20,7 @@ const PAGES = [
 export default function SyncIntro({ onAgree, onClose }) {
   const [page, setPage] = useState(PAGES[0]);
   const [agreed, setAgreed] = useState(false);
+  const isCramped = useIsCramped();
   const next = PAGES[PAGES.indexOf(page) + 1];
 
   function agree() {
@@ -29,9 +31,11 @@ export default function SyncIntro({ onAgree, onClose }) {
   return (
     <DialogFrame label="Before you turn on sync" onClose={onClose}>
       <Scroller key={page.title} contentContainerStyle={styles.body}>
-        <Gradient aria-hidden colors={gradients.bright} direction="diagonal" style={styles.disc}>
-          <page.icon size={36} color={colors.white} />
-        </Gradient>
+        {!isCramped && (
+          <Gradient aria-hidden colors={gradients.bright} direction="diagonal" style={styles.disc}>
+            <page.icon size={36} color={colors.white} />
+          </Gradient>
+        )}
         <Text variant="title" align="center">
           {page.title}
         </Text>

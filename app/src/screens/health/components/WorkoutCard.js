@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
-import { formatDay, formatDistance, formatDuration } from '../../../data/format';
+import { amountOf } from '../../../data/activityText';
+import { formatDay } from '../../../data/format';
 import { layout, space } from '../../../theme';
 import TypeIcon from '../../log/components/TypeIcon';
 import { fateOf } from '../fates';
@@ -18,13 +19,8 @@ const clockTimeOf = (instant) => instant.slice(11, 16);
 
 export default function WorkoutCard({ workout, units }) {
   const navigation = useNavigation();
-  const { id, typeId, status, startedAt, durationSec, distanceM, origin } = workout;
+  const { id, typeId, status, startedAt, origin } = workout;
   const { label, tone, why } = fateOf(workout);
-  const facts = [
-    `${formatDay(dayOf(startedAt))}, ${clockTimeOf(startedAt)}`,
-    formatDuration(durationSec),
-    distanceM && formatDistance(distanceM, units),
-  ];
 
   return (
     <Card
@@ -34,14 +30,17 @@ export default function WorkoutCard({ workout, units }) {
       <View style={layout.row}>
         <TypeIcon typeId={typeId} />
         <View style={layout.grow}>
-          <View style={styles.top}>
-            <Text variant="strong" style={layout.grow}>
+          <View style={styles.ends}>
+            <Text variant="strong" weight="500" style={styles.name}>
               {activityType(typeId).name}
             </Text>
             <Pill label={label} tone={tone} />
           </View>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
-          <Text variant="caption">From {appName(origin)}</Text>
+          <Text variant="caption">{amountOf(workout, units)}</Text>
+          <View style={styles.ends}>
+            <Text variant="caption">{`${formatDay(dayOf(startedAt))}, ${clockTimeOf(startedAt)}`}</Text>
+            <Text variant="caption">From {appName(origin)}</Text>
+          </View>
         </View>
       </View>
       {why ? <Text>{why}</Text> : null}
@@ -52,5 +51,6 @@ export default function WorkoutCard({ workout, units }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.lg },
-  top: { ...layout.row, gap: space.sm },
+  ends: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
 });

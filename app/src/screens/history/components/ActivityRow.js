@@ -16,11 +16,11 @@ import { sourceOf } from '../sources';
 export default function ActivityRow({ activity, units }) {
   const navigation = useNavigation();
   const { id, typeId, pillar, source, xp, buddy, pending } = activity;
-  const isRecording = source === 'gps' || source === 'health';
   const facts = joinFacts(
     amountOf(activity, units) || PILLARS[pillar].name,
     buddy && 'Buddy',
-    isRecording && sourceOf(activity),
+    source === 'gps' && 'GPS',
+    source === 'health' && sourceOf(activity),
   );
 
   return (

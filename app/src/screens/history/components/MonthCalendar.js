@@ -1,16 +1,20 @@
 // A month's days, each with a dot for every pillar that it had. Choosing one lists its activities.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { formatDate } from '../../../data/format';
 import { PILLARS } from '../../../data/pillars';
-import { colors, layout, radius, space, tones } from '../../../theme';
+import { colors, layout, radius, sizes, space, tones } from '../../../theme';
 import { weeksOf } from '../months';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+// Any narrower, and seven days at a thumb's width each need the page's margins too.
+const ROOMY_WIDTH = WEEKDAYS.length * sizes.target + 2 * (space.xl + space.sm);
 
 export default function MonthCalendar({ month, today, pillarsOn, chosenDay, onChoose }) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+
   function dayCell(day) {
     const pillars = pillarsOn(day);
     const isChosen = day === chosenDay;
@@ -26,7 +30,11 @@ export default function MonthCalendar({ month, today, pillarsOn, chosenDay, onCh
         style={[styles.cell, styles.day, day === today && styles.today, isChosen && styles.chosen]}
         onPress={() => onChoose(isChosen ? null : day)}
       >
-        <Text weight={pillars.length > 0 ? '700' : '400'} color={isChosen ? colors.brand : ink}>
+        <Text
+          maxFontSizeMultiplier={1.6}
+          weight={pillars.length > 0 ? '700' : '400'}
+          color={isChosen ? colors.brand : ink}
+        >
           {Number(day.slice(-2))}
         </Text>
         <View style={styles.dots}>
@@ -39,10 +47,16 @@ export default function MonthCalendar({ month, today, pillarsOn, chosenDay, onCh
   }
 
   return (
-    <Card role="radiogroup" aria-label="Days" style={styles.card}>
+    <Card role="radiogroup" aria-label="Days" style={[styles.card, isNarrow && styles.wideCard]}>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((name) => (
-          <Text key={name} variant="tiny" align="center" style={[styles.cell, styles.weekday]}>
+          <Text
+            key={name}
+            variant="tiny"
+            maxFontSizeMultiplier={1.4}
+            align="center"
+            style={[styles.cell, styles.weekday]}
+          >
             {name}
           </Text>
         ))}
@@ -58,6 +72,7 @@ export default function MonthCalendar({ month, today, pillarsOn, chosenDay, onCh
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: space.sm },
+  wideCard: { marginHorizontal: 6 - space.xl, paddingHorizontal: 0 },
   week: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0 },
   weekday: { paddingVertical: space.sm },

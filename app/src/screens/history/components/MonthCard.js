@@ -35,7 +35,9 @@ export default function MonthCard({ month, totals, latestMonth, onChange }) {
           onPress={() => setIsPicking(true)}
         >
           <View aria-live="polite" style={styles.name}>
-            <Text variant="strong">{formatMonth(month)}</Text>
+            <Text variant="strong" align="center" style={styles.month}>
+              {formatMonth(month)}
+            </Text>
             <ChevronDown size={16} color={colors.hint} />
           </View>
           <Text variant="caption" align="center">
@@ -71,5 +73,6 @@ export default function MonthCard({ month, totals, latestMonth, onChange }) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.large },
   name: { ...layout.row, gap: space.xs },
+  month: { flexShrink: 1 },
   tiles: { flexDirection: 'row', gap: space.sm },
 });

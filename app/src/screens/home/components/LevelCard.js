@@ -9,21 +9,22 @@ import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { formatNumber, plural } from '../../../data/format';
 import { usePendingXp } from '../../../hooks/usePendingXp';
-import { layout, radius, space } from '../../../theme';
+import { useIsLargeText } from '../../../hooks/useRoom';
+import { layout, radius } from '../../../theme';
 import Tally from './Tally';
 
 export default function LevelCard({ me }) {
   const pendingXp = usePendingXp();
+  const isLarge = useIsLargeText();
   const { level, fraction, xpToNext } = levelProgress(me.xp);
   const levelSpan = xpForLevel(level + 1) - xpForLevel(level);
 
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
-        <IconTile icon={Zap} />
-        <View style={layout.grow}>
+      <View style={styles.ends}>
+        <View style={layout.row}>
+          {!isLarge && <IconTile icon={Zap} size={40} />}
           <Text variant="section">{`Level ${level}`}</Text>
-          <Text variant="caption">{`${formatNumber(xpToNext)} XP to level ${level + 1}`}</Text>
         </View>
         <Text variant="number" tone="brand">
           {formatNumber(me.xp)}
@@ -37,13 +38,16 @@ export default function LevelCard({ me }) {
         percent={fraction * 100}
         pendingPercent={(pendingXp / levelSpan) * 100}
       />
-      {pendingXp !== 0 && (
-        <Pill
-          icon={Clock}
-          tone="warning"
-          label={`${pendingXp > 0 ? '+' : '−'}${formatNumber(Math.abs(pendingXp))} XP pending`}
-        />
-      )}
+      <View style={styles.ends}>
+        <Text variant="caption">{`${formatNumber(xpToNext)} XP to level ${level + 1}`}</Text>
+        {pendingXp !== 0 && (
+          <Pill
+            icon={Clock}
+            tone="warning"
+            label={`${pendingXp > 0 ? '+' : '−'}${formatNumber(Math.abs(pendingXp))} XP pending`}
+          />
+        )}
+      </View>
       <View style={styles.tallies}>
         <Tally icon={Star} tone="brand" text={plural(me.points, 'point')} />
         <Tally icon={Flame} tone="body" text={me.streak > 0 ? `${me.streak}-day streak` : 'No streak yet'} />
@@ -53,7 +57,8 @@ export default function LevelCard({ me }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg, borderRadius: radius.large },
+  card: { borderRadius: radius.large },
+  ends: { ...layout.wrap, justifyContent: 'space-between' },
   unit: { letterSpacing: 0 },
   tallies: { ...layout.wrap, alignItems: 'stretch' },
 });

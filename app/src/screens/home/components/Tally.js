@@ -19,10 +19,10 @@ const styles = StyleSheet.create({
     ...layout.centred,
     flexDirection: 'row',
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '40%',
     gap: 6,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.field,
   },
 });

@@ -13,7 +13,7 @@ import DayChooser from './DayChooser';
 import DistanceField from './DistanceField';
 import DurationField from './DurationField';
 import FavouriteStar from './FavouriteStar';
-import GpsPrompt from './GpsPrompt';
+import GpsRow from './GpsRow';
 import TypeChooser from './TypeChooser';
 import XpPreview from './XpPreview';
 
@@ -51,7 +51,11 @@ export default function ActivityForm({ initial, saved, replaces }) {
         <Notice message="Its time and distance were measured, so they stay as recorded." />
       )}
       <BuddySwitch value={fields.buddy} onChange={change('buddy')} />
-      {type.gps && !saved && !replaces && <GpsPrompt typeId={type.id} />}
+      {type.gps && !saved && !replaces && (
+        <Card flush>
+          <GpsRow typeId={type.id} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-// The Body pillar in the picker: recents and favourites first, then GPS, popular types and the categories.
+// The Body pillar in the picker: recents and favourites first, then GPS and sync, popular types and the categories.
 import { useNavigation } from '@react-navigation/native';
 import { activityType } from '@wellbeing/rules/catalogue';
 import Grid from '../../../components/Grid';
@@ -9,14 +9,17 @@ import Section from '../../../components/Section';
 import { iconOf } from '../../../data/activityIcons';
 import { useFavouriteTypes } from '../../../hooks/useFavouriteTypes';
 import { useActivities } from '../../../hooks/useActivities';
+import { useHealthSync } from '../../../stores/healthSync';
+import HealthSyncRow from '../../health/components/HealthSyncRow';
 import { openType, POPULAR_TYPES, repeatsOf, SHELVES } from '../choices';
-import GpsPrompt from './GpsPrompt';
+import GpsRow from './GpsRow';
 import RepeatTiles from './RepeatTiles';
 
 const RECENTS_SHOWN = 4;
 
 export default function BodyChoices() {
   const navigation = useNavigation();
+  const hasHealthStore = useHealthSync((sync) => Boolean(sync.source));
   const repeats = repeatsOf(useActivities().items, RECENTS_SHOWN);
   const favourites = useFavouriteTypes().ids.map(activityType).filter(Boolean);
   const offered = new Set([...repeats.map(({ typeId }) => typeId), ...favourites.map(({ id }) => id)]);
@@ -43,9 +46,12 @@ export default function BodyChoices() {
 
   return (
     <>
-      <GpsPrompt />
       <RepeatTiles title="Recent" repeats={repeats} />
       {tiles('Favourites', favourites)}
+      <Section>
+        <GpsRow />
+        {hasHealthStore && <HealthSyncRow />}
+      </Section>
       {tiles('Popular', popular)}
       <Heading title="Browse" />
       <Section>

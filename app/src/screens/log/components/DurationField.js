@@ -4,6 +4,7 @@ import Chip from '../../../components/Chip';
 import { Clock } from '../../../components/icons';
 import TextField from '../../../components/TextField';
 import { formatDuration } from '../../../data/format';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { space } from '../../../theme';
 import { PRESET_MINUTES } from '../entryForm';
 
@@ -12,6 +13,7 @@ const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'def
 
 export default function DurationField({ form }) {
   const { durationSec } = form.activity;
+  const isLarge = useIsLargeText();
   const setText = form.change('duration');
   const isPlainMinutes = /^\d*$/.test(form.fields.duration.trim()) && durationSec < 3600;
   const reading = durationSec ? `= ${formatDuration(durationSec)}` : undefined;
@@ -34,8 +36,9 @@ export default function DurationField({ form }) {
       />
       <View role="radiogroup" aria-label="Common lengths" style={styles.presets}>
         {PRESET_MINUTES.map((minutes) => (
-          <View key={minutes} style={styles.preset}>
+          <View key={minutes} style={[styles.preset, isLarge && styles.widePreset]}>
             <Chip
+              stretched
               role="radio"
               tone="body"
               label={`${minutes} min`}
@@ -52,5 +55,6 @@ export default function DurationField({ form }) {
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  preset: { flexGrow: 1, flexBasis: '30%', minWidth: 88 },
+  preset: { flexGrow: 1, flexBasis: '30%' },
+  widePreset: { flexBasis: '45%' },
 });

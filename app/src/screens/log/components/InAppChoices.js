@@ -14,15 +14,15 @@ const PAGES = {
     title: 'Take a moment',
     subtitle: 'A few quiet minutes count as much as a walk.',
     hints: {
-      breathing: `Follow the circle, for ${activityType('breathing').xpPerMinute} XP a minute`,
-      focus: `One thing at a time, for ${activityType('focus').xpPerMinute} XP a minute`,
-      'daily-question': `A few seconds, for ${ANSWER_XP} XP`,
+      breathing: `Follow the circle\n${activityType('breathing').xpPerMinute} XP a minute`,
+      focus: `One thing at a time\n${activityType('focus').xpPerMinute} XP a minute`,
+      'daily-question': `Takes a few seconds\n${ANSWER_XP} XP`,
     },
   },
   spirit: {
     title: 'Notice the good',
     subtitle: 'Only you can read what you write.',
-    hints: { journal: `Three good things, for ${JOURNAL_XP} XP a day` },
+    hints: { journal: `Three good things\n${JOURNAL_XP} XP a day` },
   },
 };
 

@@ -8,7 +8,7 @@ import { iconOf } from '../../../data/activityIcons';
 import { amountOf } from '../../../data/activityText';
 import { useUnits } from '../../../hooks/useUnits';
 
-export default function RepeatTiles({ title, repeats }) {
+export default function RepeatTiles({ title, repeats, children }) {
   const navigation = useNavigation();
   const units = useUnits();
   if (repeats.length === 0) return null;
@@ -32,6 +32,7 @@ export default function RepeatTiles({ title, repeats }) {
             />
           );
         })}
+        {children}
       </Grid>
     </>
   );

@@ -1,6 +1,7 @@
 // The activity types that match a search.
 import { searchTypes } from '@wellbeing/rules/search';
 import { useDeferredValue, useMemo } from 'react';
+import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { Search } from '../../../components/icons';
 import TypeList from './TypeList';
@@ -14,13 +15,22 @@ export default function SearchResults({ query, bodyOnly, onChoose }) {
     [settled, bodyOnly],
   );
 
-  if (types.length > 0) return <TypeList types={types.slice(0, MOST_RESULTS)} onChoose={onChoose} />;
+  const chooseOther = () => onChoose('other-workout');
+
+  if (types.length > 0) {
+    return (
+      <>
+        <TypeList types={types.slice(0, MOST_RESULTS)} onChoose={onChoose} />
+        <Button small variant="plain" title="Not here? Use “Other workout”" onPress={chooseOther} />
+      </>
+    );
+  }
   return (
     <EmptyState
       icon={Search}
       title="No activity by that name"
       message="Try another word for it. Whatever it was, it still counts."
-      action={{ title: 'Choose “Other workout”', onPress: () => onChoose('other-workout') }}
+      action={{ title: 'Choose “Other workout”', onPress: chooseOther }}
     />
   );
 }

@@ -11,6 +11,7 @@ import Screen from '../../../components/Screen';
 import Stepper from '../../../components/Stepper';
 import Text from '../../../components/Text';
 import { iconOf } from '../../../data/activityIcons';
+import { useIsCramped } from '../../../hooks/useRoom';
 import { layout, radius, tones } from '../../../theme';
 
 const inMinutes = (minutes) => `${minutes} min`;
@@ -19,6 +20,7 @@ const inMinutes = (minutes) => `${minutes} min`;
 export default function PracticeSetup({ typeId, title, description, usualMinutes, step, onStart, children }) {
   const type = activityType(typeId);
   const [minutes, setMinutes] = useState(usualMinutes[1]);
+  const isCramped = useIsCramped();
   const icon = createElement(iconOf(type), { size: 56, strokeWidth: 1.5, color: tones.mind.ink });
 
   return (
@@ -29,7 +31,7 @@ export default function PracticeSetup({ typeId, title, description, usualMinutes
     >
       {children}
       <Card>
-        <View style={styles.picture}>{icon}</View>
+        {!isCramped && <View style={styles.picture}>{icon}</View>}
         <Heading variant="title" title={title} subtitle={description} />
       </Card>
       <Card>
