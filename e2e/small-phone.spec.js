@@ -43,7 +43,7 @@ const SCREENS = {
   question: 'Save answer',
   journal: 'Write an entry',
   'journal/entry': 'Save entry',
-  badges: 'Open a ladder',
+  badges: /of \d+ earned/,
   rewards: 'Your balance',
   me: 'Spirit entries',
   settings: 'Send a test',
