@@ -98,6 +98,7 @@ test('someone joins privately, comes onto the board, leaves, and rejoins with th
   const me = await server.addPerson({ displayName: 'Ada' });
   const privately = page.getByRole('switch', { name: 'Take part privately' });
   await signIn(page, me, pageOf(challenge));
+  await expect(page.getByText('About 12 Body minutes a day from today')).toBeVisible();
   await button(page, 'Join').click();
   await privately.click();
   await button(page, 'Join privately').click();

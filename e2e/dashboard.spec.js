@@ -67,6 +67,8 @@ test("an admin chooses a team, and sees five people's figures and their challeng
   });
   await signIn(page, server.admin, 'dashboard');
   await button(page, 'Team: None chosen').click();
+  await expect(button(page, 'Design')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Design').click();
 
   // To an admin the manager, who logged nothing, is a sixth member.
@@ -79,7 +81,7 @@ test("an admin chooses a team, and sees five people's figures and their challeng
   ]) {
     await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
   }
-  await expect(page.getByRole('button', { name: /Lunchtime laps/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Lunchtime laps.* 0 joined$/ })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'New challenge').click();
   await expect(page.getByRole('heading', { name: 'New challenge' })).toBeVisible();

@@ -42,6 +42,7 @@ test('a manager runs a session, and the employee reads all but the private notes
 
   await button(page, 'Change the time').click();
   await page.getByLabel('Time', { exact: true }).fill('15:30');
+  await expectAccessible(page);
   await button(page, 'Move session').click();
   await addItem(page, 'agenda item', 'Budget');
   await addItem(page, 'agenda item', 'Workload');

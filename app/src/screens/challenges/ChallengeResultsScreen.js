@@ -17,6 +17,7 @@ import { saveCsv } from '../../services/saveCsv';
 import { toast } from '../../stores/toast';
 import { useChallenge, useSummary } from './hooks/useLiveData';
 import { Download } from './icons';
+import { peopleText } from './ranks';
 import { audienceOf, timingOf } from './wording';
 
 export default function ChallengeResultsScreen({ navigation, route }) {
@@ -43,7 +44,10 @@ export default function ChallengeResultsScreen({ navigation, route }) {
     <Row
       key={task.id}
       title={task.prompt}
-      hint={`Done by ${formatNumber(tasksDone[task.id] ?? 0)} of ${formatNumber(joined - hidden)}`}
+      hint={
+        joined > hidden &&
+        `Done by ${formatNumber(tasksDone[task.id] ?? 0)} of ${formatNumber(joined - hidden)}`
+      }
       {...(challenge.canReadAnswers && {
         onPress: () => navigation.navigate('TaskAnswers', { id, taskId: task.id }),
       })}
@@ -59,8 +63,8 @@ export default function ChallengeResultsScreen({ navigation, route }) {
       </Grid>
       {counts.private > 0 && (
         <Text variant="caption">
-          {formatNumber(counts.private)} joined privately, and so stay out of the finishers, the task counts,
-          the leaderboard and the export.
+          {peopleText(counts.private)} joined privately. Private progress is left out of the finishers, the
+          task counts, the leaderboard and the export.
         </Text>
       )}
       {challenge.tasks.length > 0 && (

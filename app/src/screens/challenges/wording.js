@@ -41,6 +41,12 @@ export function lookOf(challenge) {
   return parts.length > 2 ? { icon: Trophy, tone: 'brand' } : parts[0];
 }
 
+// A mixed challenge's hero has the many-hued ground.
+export function heroToneOf(challenge) {
+  const { tone } = lookOf(challenge);
+  return tone === 'brand' ? undefined : tone;
+}
+
 const signed = (part, amount) => `${amount < 0 ? '−' : '+'}${amountText(part, Math.abs(amount))}`;
 
 // "+40 Body minutes · +1 task"

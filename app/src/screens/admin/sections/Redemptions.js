@@ -16,16 +16,16 @@ const STATUSES = [
 ];
 const COLUMNS = [
   {
-    title: 'Person',
-    flex: 2.6,
-    cell: (redemption) => redemption.userName,
-    detail: (redemption) => redemption.userEmail,
-  },
-  {
     title: 'Reward',
     flex: 1.9,
     cell: (redemption) => redemption.rewardTitle,
     detail: (redemption) => plural(redemption.cost, 'point'),
+  },
+  {
+    title: 'Person',
+    flex: 2.6,
+    cell: (redemption) => redemption.userName,
+    detail: (redemption) => redemption.userEmail,
   },
   { title: 'Asked', flex: 1.1, cell: (redemption) => formatDay(redemption.createdAt) },
 ];

@@ -11,7 +11,7 @@ import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { plural } from '../../../data/format';
 import { useSettledText } from '../../../hooks/useSettledText';
-import { useLargeText } from '../hooks/useLargeText';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { useLeaderboard } from '../hooks/useLeaderboard';
 import { hasPodium, peopleText, PODIUM_PLACES } from '../ranks';
 import BoardStatus from './BoardStatus';
@@ -41,7 +41,7 @@ export default function Board({ challenge, view, viewSwitch }) {
     : undefined;
   // While the next rows are on their way, those shown may be from anywhere on the board.
   const isFromTop = !isNearby && !search && !query.isPlaceholderData;
-  const showsPodium = !useLargeText() && isFromTop && hasPodium(items);
+  const showsPodium = !useIsLargeText() && isFromTop && hasPodium(items);
   const canSearch = !isNearby && (total > LONGEST_WITHOUT_SEARCH || typed !== '');
 
   function showNearby(next) {
@@ -54,7 +54,9 @@ export default function Board({ challenge, view, viewSwitch }) {
     <>
       <Heading
         title={title}
-        subtitle={total > 0 && (isTeams ? plural(total, 'team') : peopleText(total))}
+        subtitle={
+          total > 0 && (isTeams ? `${plural(total, 'team')}. Open one to see its people.` : peopleText(total))
+        }
         action={<BoardStatus phase={phase} query={query} />}
       />
       <PhaseNotice challenge={challenge} />

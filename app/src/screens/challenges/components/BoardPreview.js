@@ -4,7 +4,7 @@ import { hasEnded } from '@wellbeing/rules/challenges/schedule';
 import { Trophy, Users } from '../../../components/icons';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
-import { useLargeText } from '../hooks/useLargeText';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { useLeaderboard } from '../hooks/useLeaderboard';
 import { gapText, hasPlace, hasPodium, peopleText, PODIUM_PLACES } from '../ranks';
 import Podium from './Podium';
@@ -18,7 +18,7 @@ function hintOf(total) {
 export default function BoardPreview({ challenge: { id, phase } }) {
   const navigation = useNavigation();
   const { items, me, total } = useLeaderboard(id, 'individual');
-  const showsPodium = !useLargeText() && hasEnded(phase) && hasPodium(items);
+  const showsPodium = !useIsLargeText() && hasEnded(phase) && hasPodium(items);
   const isUpcoming = phase === 'upcoming';
   const top = items.slice(0, PODIUM_PLACES).filter(hasPlace);
   const isFurtherDown = me && hasPlace(me) && !top.some((row) => row.id === me.id);

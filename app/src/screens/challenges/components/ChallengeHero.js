@@ -7,14 +7,13 @@ import ProgressRing from '../../../components/ProgressRing';
 import Text from '../../../components/Text';
 import { formatDayRange } from '../../../data/format';
 import { colors, layout, space } from '../../../theme';
-import { audienceOf, lookOf, timingOf } from '../wording';
+import { audienceOf, heroToneOf, timingOf } from '../wording';
 
 export default function ChallengeHero({ challenge }) {
   const { title, phase, startsAt, endsAt, mine } = challenge;
-  const { tone } = lookOf(challenge);
   const isUpcoming = phase === 'upcoming';
   return (
-    <Hero tone={tone === 'brand' ? undefined : tone}>
+    <Hero tone={heroToneOf(challenge)}>
       <Text variant="title" color={colors.white} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>

@@ -5,10 +5,13 @@ import Card from '../../../components/Card';
 import Field from '../../../components/Field';
 import Heading from '../../../components/Heading';
 import TextField from '../../../components/TextField';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { PART_LOOKS } from '../wording';
 import FixedField from './FixedField';
 
 export default function EditorTargets({ values, challenge, problems, change, isLocked }) {
+  // Large text leaves the number no room beside its unit.
+  const isLarge = useIsLargeText();
   const previews = dailyPreview(challenge);
 
   function renderTarget([part, target]) {
@@ -19,9 +22,9 @@ export default function EditorTargets({ values, challenge, problems, change, isL
     return (
       <TextField
         key={part}
-        label={label}
+        label={isLarge ? `${label}, in ${unit}` : label}
         icon={icon}
-        suffix={unit}
+        suffix={isLarge ? undefined : unit}
         placeholder="None"
         inputMode="numeric"
         value={value}

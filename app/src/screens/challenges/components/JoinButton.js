@@ -7,7 +7,7 @@ import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 import { toast } from '../../../stores/toast';
 import { useChallengeAction } from '../hooks/useChallengeAction';
-import { timingOf } from '../wording';
+import { heroToneOf, timingOf } from '../wording';
 import PrivacySwitch from './PrivacySwitch';
 
 export default function JoinButton({ challenge }) {
@@ -28,6 +28,7 @@ export default function JoinButton({ challenge }) {
       <Button title="Join" onPress={() => setAsking(true)} />
       <Dialog
         hero
+        tone={heroToneOf(challenge)}
         visible={isAsking}
         title={challenge.title}
         subtitle={timingOf(challenge)}

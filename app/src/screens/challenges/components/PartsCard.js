@@ -1,6 +1,8 @@
 // A challenge's parts: what each asks, and for someone who joined, what is done and what is left.
 import { dailyPreview } from '@wellbeing/rules/challenges/editor';
 import { amountText } from '@wellbeing/rules/challenges/parts';
+import { lengthInDays } from '@wellbeing/rules/challenges/schedule';
+import { addDays } from '@wellbeing/rules/days';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import Heading from '../../../components/Heading';
@@ -27,12 +29,21 @@ export default function PartsCard({ challenge }) {
   const parts = partsOf(challenge);
   const pace = PACE_PILLS[mine?.pace];
 
+  // Someone who joins late has only the days that are left.
+  const isLate = challenge.phase === 'running' && challenge.daysLeft < lengthInDays(challenge);
+  const startsAt = isLate ? addDays(challenge.endsAt, 1 - challenge.daysLeft) : challenge.startsAt;
+
   function renderGoal({ part, goal }) {
-    const preview = dailyPreview(challenge).find((each) => each.part === part);
+    const preview = dailyPreview({ ...challenge, startsAt }).find((each) => each.part === part);
     return (
       <View style={layout.grow}>
         <Text variant="label">{amountText(part, goal)}</Text>
-        {preview && <Text variant="caption">About {preview.text}</Text>}
+        {preview && (
+          <Text variant="caption">
+            About {preview.text}
+            {isLate && ' from today'}
+          </Text>
+        )}
       </View>
     );
   }

@@ -4,17 +4,18 @@ import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import { formatNumber } from '../../../data/format';
 import { colors, layout, radius, space, tones } from '../../../theme';
-import { LARGEST_SIDE_BY_SIDE, useLargeText } from '../hooks/useLargeText';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { activeDaysText, captionOf, hasPlace, ownMark } from '../ranks';
 import RankFrame from './RankFrame';
 
 const MEDALS = { 1: tones.warning, 2: tones.neutral, 3: tones.body };
+const LARGEST_COMPACT_SCALE = 1.3;
 
 // A row that `isPinned` over the list stays short, so that it leaves the list room.
 export default function RankRow({ row, isOwn, isPinned, name, caption = captionOf(row), onPress, style }) {
-  const isStacked = useLargeText() && !isPinned;
+  const isStacked = useIsLargeText() && !isPinned;
   const medal = row.progress > 0 ? MEDALS[row.rank] : undefined;
-  const scaling = isPinned && { maxFontSizeMultiplier: LARGEST_SIDE_BY_SIDE };
+  const scaling = isPinned && { maxFontSizeMultiplier: LARGEST_COMPACT_SCALE };
   return (
     <RankFrame
       row={row}
@@ -24,7 +25,7 @@ export default function RankRow({ row, isOwn, isPinned, name, caption = captionO
       style={[styles.row, isOwn && styles.own, style]}
     >
       <View style={[styles.rank, { backgroundColor: medal?.tint }]}>
-        <Text variant="label" color={medal?.ink} maxFontSizeMultiplier={LARGEST_SIDE_BY_SIDE}>
+        <Text variant="label" color={medal?.ink} maxFontSizeMultiplier={LARGEST_COMPACT_SCALE}>
           {hasPlace(row) ? formatNumber(row.rank) : '–'}
         </Text>
       </View>
