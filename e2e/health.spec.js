@@ -33,6 +33,13 @@ test.describe('in the demo', () => {
     await expect(page.getByText(/Sample Watch/).filter({ visible: true })).toHaveCount(1);
     await expectAccessible(page);
 
+    await page.goto('/app/log/entry?typeId=running');
+    await expect(page.getByText('This earns')).toBeVisible();
+    await expect(page.getByText('One is already logged')).toHaveCount(0);
+    await page.getByRole('radio', { name: 'Yesterday' }).click();
+    await expect(page.getByText(/^30 min · 5.12 km · From Sample Watch. Save only if/)).toBeVisible();
+    await expectAccessible(page);
+
     await page.goto('/app/log');
     await button(page, /^Synced workouts/).click();
     await expect(page.getByRole('heading', { name: 'Recent workouts' })).toBeVisible();

@@ -6,13 +6,15 @@ import { Building2, Users } from '../../../components/icons';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { plural } from '../../../data/format';
+import { useIsLargeText } from '../../../hooks/useRoom';
 import { colors, layout, radius, space } from '../../../theme';
 
 export default function ProfileCard({ me }) {
+  const isLarge = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.person}>
-        <Avatar name={me.displayName} size={64} />
+        {!isLarge && <Avatar name={me.displayName} size={64} />}
         <View style={layout.grow}>
           <Text variant="section" weight="700">
             {me.displayName}

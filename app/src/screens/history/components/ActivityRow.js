@@ -20,7 +20,6 @@ export default function ActivityRow({ activity, units }) {
     amountOf(activity, units) || PILLARS[pillar].name,
     buddy && 'Buddy',
     source === 'gps' && 'GPS',
-    source === 'health' && sourceOf(activity),
   );
 
   return (
@@ -28,7 +27,7 @@ export default function ActivityRow({ activity, units }) {
       <Row
         leading={<TypeIcon typeId={typeId} />}
         title={activityType(typeId).name}
-        hint={facts}
+        hint={source === 'health' ? `${facts}\n${sourceOf(activity)}` : facts}
         trailing={
           <View style={styles.earned}>
             <Text variant="label" tone={pillar}>

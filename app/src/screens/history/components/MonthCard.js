@@ -27,7 +27,7 @@ export default function MonthCard({ month, totals, latestMonth, onChange }) {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
+      <View style={styles.stepper}>
         <IconButton icon={ChevronLeft} label="Previous month" onPress={() => onChange(monthBefore(month))} />
         <Touchable
           accessibilityHint="Choose a month"
@@ -72,6 +72,7 @@ export default function MonthCard({ month, totals, latestMonth, onChange }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderRadius: radius.large },
+  stepper: { ...layout.row, gap: 0 },
   name: { ...layout.row, gap: space.xs },
   month: { flexShrink: 1 },
   tiles: { flexDirection: 'row', gap: space.sm },

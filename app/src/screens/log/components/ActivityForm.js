@@ -8,6 +8,7 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import { space } from '../../../theme';
 import { useEntryForm } from '../useEntryForm';
+import AlreadyRecorded from './AlreadyRecorded';
 import BuddySwitch from './BuddySwitch';
 import DayChooser from './DayChooser';
 import DistanceField from './DistanceField';
@@ -50,6 +51,7 @@ export default function ActivityForm({ initial, saved, replaces }) {
       ) : (
         <Notice message="Its time and distance were measured, so they stay as recorded." />
       )}
+      {!saved && <AlreadyRecorded typeId={type.id} day={fields.day} />}
       <BuddySwitch value={fields.buddy} onChange={change('buddy')} />
       {type.gps && !saved && !replaces && (
         <Card flush>
