@@ -59,9 +59,11 @@ test('a long board has a podium, pages, neighbours, a search and its rule', asyn
   }).toPass();
   await expect(ownPlace(page)).toBeInViewport();
 
+  await page.setViewportSize({ width: 320, height: 568 });
   await button(page, 'Show my neighbours').click();
   for (const name of ['39th, Walker 39,', '41st, Walker 41,'])
     await expect(place(page, name)).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 844 });
   await button(page, 'Back to the top').click();
   await page.getByRole('searchbox').fill('walker 52');
   await expect(place(page, '52nd, Walker 52,')).toBeInViewport();

@@ -39,7 +39,7 @@ export function captionOf(row) {
 
 export const spokenRow = (row, isOwn, caption = captionOf(row)) =>
   [
-    row.rank ? ordinal(row.rank) : 'Unranked',
+    hasPlace(row) ? ordinal(row.rank) : 'Unranked',
     row.name,
     isOwn && ownMark(row),
     caption,

@@ -11,7 +11,7 @@ import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { plural } from '../../../data/format';
 import { useSettledText } from '../../../hooks/useSettledText';
-import { useIsLargeText } from '../../../hooks/useRoom';
+import { useIsCramped, useIsLargeText } from '../../../hooks/useRoom';
 import { useLeaderboard } from '../hooks/useLeaderboard';
 import { hasPodium, peopleText, PODIUM_PLACES } from '../ranks';
 import BoardStatus from './BoardStatus';
@@ -50,7 +50,7 @@ export default function Board({ challenge, view, viewSwitch }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const header = (
+  const introduction = (
     <>
       <Heading
         title={title}
@@ -61,6 +61,13 @@ export default function Board({ challenge, view, viewSwitch }) {
       />
       <PhaseNotice challenge={challenge} />
       {viewSwitch}
+    </>
+  );
+  // On a small screen the neighbours need all the room.
+  const showsIntroduction = !(useIsCramped() && isNearby);
+  const header = (
+    <>
+      {showsIntroduction && introduction}
       {isNearby && (
         <Button
           small
