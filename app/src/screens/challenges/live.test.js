@@ -13,7 +13,8 @@ let sockets;
 
 const emit = (type) => sockets.at(-1).emit({ type, challengeId: challenge.id });
 const fetchesOf = (part) => network.requests.filter(({ path }) => path.includes(part)).length;
-const ownRowAt = (percent) => screen.findAllByLabelText(new RegExp(`^1st, Ada, you, .*\\b${percent}%`));
+const ownRowAt = (percent) =>
+  screen.findAllByLabelText(new RegExp(`^${percent > 0 ? '1st' : 'Unranked'}, Ada, you, .*\\b${percent}%`));
 
 // The server's board trails a write by a moment, and it sends its event only after that.
 async function walk(minutes, total = minutes) {
