@@ -2,7 +2,7 @@
 import { addDays, DAY_MS, dayOf, MINUTE_MS } from '../rules/days.js';
 import { settableClock } from '../server/time.js';
 import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, historyRows } from './support/logging.js';
+import { button, historyRows, logByForm } from './support/logging.js';
 
 async function openDetail(page, person) {
   await signIn(page, person, 'history');
@@ -43,6 +43,17 @@ test('an edit changes the XP, on the detail and in the list', async ({ page, ser
   await expect(historyRows(page)).toHaveText([/Running25 min · 5.00 km\+100 XP$/]);
   await expectAccessible(page);
   expect((await me.get('/activities')).items).toMatchObject([{ distanceM: 5004, xp: 100 }]);
+});
+
+test('a first activity, logged from the empty History, is listed on coming back', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, await server.addPerson(), 'history');
+  await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  await logByForm(page, 'Walking', '30');
+  await button(page, 'Done').click();
+  await expect(historyRows(page)).toHaveCount(1);
 });
 
 test('of a GPS record, only the type can be changed', async ({ page, server }) => {

@@ -1,16 +1,16 @@
 // Recent workouts from the health store, each with what became of it and why.
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import { HeartPulse } from '../../components/icons';
 import Loading from '../../components/Loading';
+import LongList from '../../components/LongList';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { usePagedData } from '../../hooks/usePagedData';
 import { useUnits } from '../../hooks/useUnits';
 import { useHealthSync } from '../../stores/healthSync';
-import { layout, space } from '../../theme';
+import { space } from '../../theme';
 import SyncAdvice from './components/SyncAdvice';
 import SyncNowRow from './components/SyncNowRow';
 import WorkoutCard from './components/WorkoutCard';
@@ -57,7 +57,7 @@ export default function HealthWorkoutsScreen({ navigation }) {
 
   return (
     <Screen title="Recent workouts" scroll={false}>
-      <FlashList
+      <LongList
         data={withRejected(query, rejected)}
         keyExtractor={(workout) => workout.id ?? workout.externalId}
         renderItem={({ item }) => (
@@ -66,8 +66,6 @@ export default function HealthWorkoutsScreen({ navigation }) {
           </View>
         )}
         onEndReached={query.loadMore}
-        contentContainerStyle={layout.page}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}

@@ -1,19 +1,17 @@
 // The person's journal entries, newest first.
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Heading from '../../components/Heading';
 import { BookOpen, Pencil } from '../../components/icons';
 import LoadMore from '../../components/LoadMore';
+import LongList from '../../components/LongList';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
-import { layout, space } from '../../theme';
+import { space } from '../../theme';
 import SyncStatus from '../sync/components/SyncStatus';
 import EntryCard from './components/EntryCard';
 import { useJournal } from './useJournal';
-
-const NO_ANCHOR = { disabled: true };
 
 export default function JournalScreen({ navigation }) {
   const journal = useJournal();
@@ -47,12 +45,10 @@ export default function JournalScreen({ navigation }) {
         />
       }
     >
-      <FlashList
+      <LongList
         data={journal.items}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <EntryCard entry={item} />}
-        contentContainerStyle={layout.page}
-        maintainVisibleContentPosition={NO_ANCHOR}
         ListHeaderComponent={header}
         ListEmptyComponent={journal.data ? empty : null}
         ListFooterComponent={footer}

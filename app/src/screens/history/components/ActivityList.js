@@ -1,14 +1,14 @@
 // Activities under their days, recycled and fetched a page at a time.
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Loading from '../../../components/Loading';
+import LongList from '../../../components/LongList';
 import Text from '../../../components/Text';
 import { formatDay } from '../../../data/format';
 import { useUnits } from '../../../hooks/useUnits';
 import { refresh } from '../../../services/cache';
-import { layout, space } from '../../../theme';
+import { space } from '../../../theme';
 import ActivityRow from './ActivityRow';
 
 // A day's heading is its date, as text.
@@ -18,9 +18,6 @@ const withHeadings = (activities) =>
   activities.flatMap((activity, index) =>
     activities[index - 1]?.day === activity.day ? [activity] : [activity.day, activity],
   );
-
-// Anchoring to a row would scroll the header away whenever a filter changes the rows.
-const NO_ANCHOR = { disabled: true };
 
 export default function ActivityList({ query, header, empty }) {
   const units = useUnits();
@@ -46,14 +43,12 @@ export default function ActivityList({ query, header, empty }) {
   const more = query.isError && !query.isFetching ? retry : <Loading />;
 
   return (
-    <FlashList
+    <LongList
       testID="activity-list"
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.id ?? row}
       getItemType={(row) => typeof row}
-      contentContainerStyle={layout.page}
-      maintainVisibleContentPosition={NO_ANCHOR}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={query.hasNextPage ? more : null}
