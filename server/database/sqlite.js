@@ -1,5 +1,6 @@
 // SQLite: one connection, with the writes that arrive together committed under one sync to disk.
 import Sqlite from 'better-sqlite3';
+import { checkpointerFor } from './checkpointer.js';
 import { executorFor, kyselyOver } from './sqliteKysely.js';
 
 // Bounds how long reads wait behind one batch.
@@ -9,7 +10,7 @@ export function openSqlite(file) {
   const handle = new Sqlite(file);
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
-  // Checkpoints at 16 MB in place of 4, which writes the pages that many saves share a quarter as often.
+  // At 16 MB in place of 4, by when the checkpointer has done most of the work.
   handle.pragma('wal_autocheckpoint = 4000');
   handle.pragma('foreign_keys = ON');
   // Savepoints journal to a temporary file, which needs no durability.
@@ -19,6 +20,7 @@ export function openSqlite(file) {
 
   const run = executorFor(handle);
   const inside = kyselyOver(run);
+  const checkpointer = handle.memory ? null : checkpointerFor(file);
 
   // Reads share the connection, so they wait while it holds writes that are not committed yet.
   let committing = null;
@@ -66,6 +68,7 @@ export function openSqlite(file) {
       );
       await committing;
       committing = null;
+      checkpointer?.noteWrites(writes.length);
     }
     draining = null;
   }
@@ -79,6 +82,7 @@ export function openSqlite(file) {
       }),
     async close() {
       await draining;
+      await checkpointer?.close();
       handle.close();
     },
   };
