@@ -31,7 +31,7 @@ export function isTimeZone(name) {
 const QUARTER_MS = 15 * MINUTE_MS;
 const offsets = new LRUCache({ max: 5000 });
 
-export function offsetIn(zone, epochMs) {
+function offsetIn(zone, epochMs) {
   const key = `${zone} ${Math.floor(epochMs / QUARTER_MS)}`;
   if (!offsets.has(key)) offsets.set(key, offsetOf(offsetFormats.memo(zone).format(epochMs)));
   return offsets.get(key);

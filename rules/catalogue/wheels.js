@@ -6,7 +6,7 @@ export default category({ id: 'wheels', name: 'Cycle & skate', icon: 'bike' }, [
   type('cycling', 'Cycling', 'person-cycling', VIGOROUS, 'bike, bicycle, biking, ride, road bike, commute', { ...SPEED, gps: true }),
   adapted('handcycling', 'Handcycling', 'bike', 'cycling', 'handbike, hand cycle, arm bike', { ...SPEED, gps: true }),
   type('indoor-cycling', 'Indoor cycling', 'gauge', MODERATE, 'exercise bike, stationary bike, turbo trainer', SPEED),
-  type('spin-class', 'Spin class', 'loader-pinwheel', VIGOROUS, 'spinning, studio cycling'),
+  type('spin-class', 'Spin class', 'loader-pinwheel', VIGOROUS, 'spinning, studio cycling, peloton'),
   type('mountain-biking', 'Mountain biking', 'mountain', VIGOROUS, 'mtb, mountain bike, downhill, singletrack', SPEED),
   type('gravel-cycling', 'Gravel cycling', 'road', VIGOROUS, 'gravel bike, cyclocross, bikepacking', SPEED),
   type('e-biking', 'E-biking', 'battery-charging', MODERATE, 'ebike, electric bike, pedelec', SPEED),

@@ -48,7 +48,7 @@ export const publishProblems = ({ endsAt }, today) =>
   endsAt < today ? { endsAt: 'This day has passed. Choose a later one.' } : {};
 
 export const LOCKED_FIELDS = ['scope', 'teamId', 'startsAt', 'targets', 'tasks'];
-export const LOCKED_REASON = 'This cannot change now that the challenge has started and people have joined.';
+const LOCKED_REASON = 'This cannot change now that the challenge has started and people have joined.';
 
 const COMPARED = {
   targets: (targets) => TARGETS.map((target) => targets[target]),

@@ -1,5 +1,5 @@
 // How people and teams are ranked.
-export const SMALLEST_RANKED_TEAM = 3;
+const SMALLEST_RANKED_TEAM = 3;
 
 export const RANKING_RULES = {
   individual:

@@ -1,9 +1,7 @@
 // The shared icons, one import each: the package's index would put every icon in the bundle.
 export { default as Activity } from 'lucide-react-native/icons/activity';
-export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowRight } from 'lucide-react-native/icons/arrow-right';
 export { default as Award } from 'lucide-react-native/icons/award';
-export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as BookOpen } from 'lucide-react-native/icons/book-open';
 export { default as Brain } from 'lucide-react-native/icons/brain';
 export { default as Building2 } from 'lucide-react-native/icons/building-2';
@@ -23,7 +21,6 @@ export { default as Eye } from 'lucide-react-native/icons/eye';
 export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
 export { default as Flag } from 'lucide-react-native/icons/flag';
 export { default as Flame } from 'lucide-react-native/icons/flame';
-export { default as Footprints } from 'lucide-react-native/icons/footprints';
 export { default as Gift } from 'lucide-react-native/icons/gift';
 export { default as Heart } from 'lucide-react-native/icons/heart';
 export { default as HeartPulse } from 'lucide-react-native/icons/heart-pulse';
@@ -57,6 +54,5 @@ export { default as TrendingUp } from 'lucide-react-native/icons/trending-up';
 export { default as Trophy } from 'lucide-react-native/icons/trophy';
 export { default as User } from 'lucide-react-native/icons/user';
 export { default as Users } from 'lucide-react-native/icons/users';
-export { default as Wind } from 'lucide-react-native/icons/wind';
 export { default as X } from 'lucide-react-native/icons/x';
 export { default as Zap } from 'lucide-react-native/icons/zap';

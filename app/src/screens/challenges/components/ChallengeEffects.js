@@ -21,7 +21,9 @@ function storyOf(effect) {
 
 export default function ChallengeEffects({ effects }) {
   const navigation = useNavigation();
-  if (effects.length === 0) return null;
+  // Nobody expects today's activity to count toward a challenge that is over.
+  const worthTelling = effects.filter(({ reason, added }) => reason !== 'after_end' || additionsText(added));
+  if (worthTelling.length === 0) return null;
 
   function renderEffect(effect) {
     const { challengeId: id, title, progressBefore, progress } = effect;
@@ -48,7 +50,7 @@ export default function ChallengeEffects({ effects }) {
     );
   }
 
-  const countedFirst = [...effects].sort((a, b) => Boolean(a.reason) - Boolean(b.reason));
+  const countedFirst = worthTelling.sort((a, b) => Boolean(a.reason) - Boolean(b.reason));
   return <Section title="Your challenges">{countedFirst.map(renderEffect)}</Section>;
 }
 

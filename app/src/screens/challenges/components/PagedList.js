@@ -1,14 +1,11 @@
 // A screen's long list, fetched a page at a time, under a header and the query's loading, offline or error state.
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LoadMore from '../../../components/LoadMore';
+import LongList from '../../../components/LongList';
 import QueryState from '../../../components/QueryState';
 import Scroller from '../../../components/Scroller';
-import { layout, space } from '../../../theme';
-
-// Rows change places on a live board, and following one would make the list jump.
-const STAY_PUT = { disabled: true };
+import { space } from '../../../theme';
 
 const idOf = ({ id }) => id;
 
@@ -32,12 +29,10 @@ export default function PagedList({
   }
 
   return (
-    <FlashList
+    <LongList
       data={isRefused ? [] : rows}
       keyExtractor={idOf}
       renderScrollComponent={Scroller}
-      contentContainerStyle={layout.page}
-      maintainVisibleContentPosition={STAY_PUT}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
