@@ -6,10 +6,9 @@ import { Lock, Trash2 } from '../../../components/icons';
 import Notice from '../../../components/Notice';
 import QueryState from '../../../components/QueryState';
 import { useQueued } from '../../../hooks/useQueued';
-import { useServerAction } from '../../../hooks/useServerAction';
+import { useRouteEraser } from '../../../hooks/useRouteEraser';
 import { useServerData } from '../../../hooks/useServerData';
 import { confirm } from '../../../stores/dialog';
-import { toast } from '../../../stores/toast';
 import MapPanel from './MapPanel';
 import RouteLine from './RouteLine';
 
@@ -23,17 +22,14 @@ const ERASE_QUESTION = {
 const decode = (encoded) => polyline.decode(encoded).map(([lat, lng]) => ({ lat, lng }));
 
 export default function RoutePreview({ activity }) {
-  const path = `/routes/${activity.id}`;
+  const path = `/routes/${activity.id}?outlineOnly=true`;
   const isUploading = useQueued('route').some((item) => item.meta.activityId === activity.id);
   // Not kept on the device, so that an erased route leaves no copy.
-  const route = useServerData(activity.hasRoute ? `${path}?outlineOnly=true` : null, { persist: false });
-  const erasing = useServerAction(() => ({ method: 'DELETE', path }), { refresh: ['/activities', '/home'] });
+  const route = useServerData(activity.hasRoute ? path : null, { persist: false });
+  const eraser = useRouteEraser(activity.id);
 
   async function erase() {
-    if (!(await confirm(ERASE_QUESTION))) return;
-    const { error } = await erasing.run();
-    if (error) toast(error.message, { tone: 'danger' });
-    else toast('Route erased');
+    if (await confirm(ERASE_QUESTION)) await eraser.erase();
   }
 
   if (!activity.hasRoute) {
@@ -53,7 +49,7 @@ export default function RoutePreview({ activity }) {
             title="Erase route"
             variant="destructive"
             icon={Trash2}
-            busy={erasing.busy}
+            busy={eraser.busy}
             onPress={erase}
           />
         </View>

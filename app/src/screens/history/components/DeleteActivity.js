@@ -4,7 +4,7 @@ import { useState } from 'react';
 import Button from '../../../components/Button';
 import { Trash2 } from '../../../components/icons';
 import { formatNumber } from '../../../data/format';
-import { useServerAction } from '../../../hooks/useServerAction';
+import { useRouteEraser } from '../../../hooks/useRouteEraser';
 import { deleteActivity, settleNow } from '../../../services/activities';
 import { confirm } from '../../../stores/dialog';
 import { toast } from '../../../stores/toast';
@@ -14,9 +14,7 @@ const TITLE = "This can't be deleted";
 export default function DeleteActivity({ activity, onDeleting }) {
   const navigation = useNavigation();
   const [busy, setBusy] = useState(false);
-  const routeEraser = useServerAction(() => ({ method: 'DELETE', path: `/routes/${activity.id}` }), {
-    refresh: ['/activities'],
-  });
+  const routeEraser = useRouteEraser(activity.id);
 
   async function explainFailure({ code, message }) {
     if (code !== 'negative_balance' || !activity.hasRoute) {
@@ -30,10 +28,7 @@ export default function DeleteActivity({ activity, onDeleting }) {
       cancelLabel: 'Keep it',
       destructive: true,
     });
-    if (!erases) return;
-    const { ok, error } = await routeEraser.run();
-    if (ok) toast('Route erased');
-    else toast(error.message, { tone: 'danger' });
+    if (erases) await routeEraser.erase();
   }
 
   async function remove() {
