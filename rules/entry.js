@@ -2,6 +2,7 @@
 import { activityType } from './catalogue.js';
 import { daysBetween } from './days.js';
 import { LIMITS } from './limits.js';
+import { minutesOf } from './xp.js';
 
 export const METRES_IN = { km: 1000, mi: 1609.344, m: 1, yd: 0.9144 };
 
@@ -68,6 +69,10 @@ export function readDistance(typed, units) {
   const isGrouped = (unit === 'm' || unit === 'yd') && GROUPED_THOUSANDS.test(number);
   return Math.round(numberFrom(isGrouped ? number.replace(/[.,]/, '') : number) * METRES_IN[unit]);
 }
+
+// What a day's activities have used of its allowance of typed minutes.
+export const typedMinutesIn = (activities) =>
+  activities.filter(({ source }) => source === 'manual').reduce((sum, typed) => sum + minutesOf(typed), 0);
 
 // Keyed by the request's field names. The app offers fewer days back than the server accepts.
 export function entryProblems({ typeId, durationSec, distanceM, day }, { today, daysBack }) {

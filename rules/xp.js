@@ -7,9 +7,11 @@ export const ANSWER_XP = 5;
 export const DEFAULT_XP_PER_POINT = 10;
 const LEVEL_STEP_XP = 50;
 
+export const wholeMinutes = (seconds) => Math.floor(seconds / 60);
+
 // Whole active minutes, less any that another recording of the same time was already paid for.
 export const minutesOf = ({ durationSec, sharedMinutes = 0 }) =>
-  Math.max(0, Math.floor(durationSec / 60) - sharedMinutes);
+  Math.max(0, wholeMinutes(durationSec) - sharedMinutes);
 
 const rateOf = (activity) => activityType(activity.typeId).xpPerMinute;
 const startOf = (activity) => new Date(activity.startedAt).getTime();

@@ -1,7 +1,8 @@
 // Whether a typed entry, a GPS record or a session in the app may be stored.
 import { DAY_MS, dayAt, MINUTE_MS } from '#rules/days';
-import { entryProblems } from '#rules/entry';
+import { entryProblems, typedMinutesIn } from '#rules/entry';
 import { LIMITS, SESSION_MINUTES } from '#rules/limits';
+import { wholeMinutes } from '#rules/xp';
 import { prepared } from '../database/prepared.js';
 import { refusal, refuseProblems } from '../errors.js';
 import { countedActivities } from '../ledger/activityRows.js';
@@ -16,7 +17,7 @@ function latestToday({ me, now }, offsetMinutes) {
 const selectOthersTyped = prepared((db, { userId, day, id }) =>
   countedActivities(db, userId)
     .clearSelect()
-    .select('durationSec')
+    .select(['source', 'durationSec'])
     .where('day', '=', day)
     .where('source', '=', 'manual')
     .where('id', '!=', id),
@@ -28,8 +29,7 @@ export async function checkTyped(context, row, { isDateNew }) {
   refuseProblems(entryProblems(row, { today, daysBack: LIMITS.typedDaysBackAccepted }));
 
   const sameDay = [row, ...(await selectOthersTyped(context.db, row))];
-  const minutes = sameDay.reduce((sum, { durationSec }) => sum + Math.floor(durationSec / 60), 0);
-  if (minutes > LIMITS.typedMinutesPerDay) throw refusal('day_full');
+  if (typedMinutesIn(sameDay) > LIMITS.typedMinutesPerDay) throw refusal('day_full');
 }
 
 function timeProblems({ startedAt, endedAt }, now) {
@@ -70,7 +70,7 @@ export async function checkSession({ db, now }, row) {
   const length = SESSION_MINUTES[row.typeId];
   if (!length) refuseProblems({ typeId: 'typeId must be breathing or focus when source is app.' });
   refuseProblems(timeProblems(row, now));
-  const minutes = Math.floor(row.durationSec / 60);
+  const minutes = wholeMinutes(row.durationSec);
   if (minutes < length.min || minutes > length.max) {
     refuseProblems({
       durationSec: `A ${row.typeId} session lasts ${length.min} to ${length.max} minutes (durationSec).`,

@@ -1,6 +1,6 @@
 // How an activity's XP came about, as lines that add up to it.
 import { activityType } from '@wellbeing/rules/catalogue';
-import { BODY_MINUTES_CAP } from '@wellbeing/rules/xp';
+import { BODY_MINUTES_CAP, wholeMinutes } from '@wellbeing/rules/xp';
 import { formatMinutes, formatNumber, plural } from '../../data/format';
 
 export function xpLines({ typeId, durationSec, xp, cappedMinutes, sharedMinutes }) {
@@ -10,7 +10,7 @@ export function xpLines({ typeId, durationSec, xp, cappedMinutes, sharedMinutes 
   }
 
   const rate = activityType(typeId).xpPerMinute;
-  const minutes = Math.floor(durationSec / 60);
+  const minutes = wholeMinutes(durationSec);
   const less = (count, why, hint) =>
     count > 0 && { title: `${plural(count, 'minute')} ${why}`, hint, xp: -count * rate };
   return [

@@ -1,9 +1,9 @@
 // Between an activity and the text in the form's fields, in both directions.
 import { activityType } from '@wellbeing/rules/catalogue';
 import { localDay, localInstant } from '@wellbeing/rules/days';
-import { entryProblems, METRES_IN, readDistance, readDuration } from '@wellbeing/rules/entry';
+import { entryProblems, METRES_IN, readDistance, readDuration, typedMinutesIn } from '@wellbeing/rules/entry';
 import { LIMITS } from '@wellbeing/rules/limits';
-import { minutesOf, scoreDay } from '@wellbeing/rules/xp';
+import { scoreDay } from '@wellbeing/rules/xp';
 import { formatDistance, formatDuration, formatMinutes, toDate } from '../../data/format';
 
 export const PRESET_MINUTES = [10, 20, 30, 45, 60, 90];
@@ -46,9 +46,7 @@ function readDistanceField({ typeId, distance }, original, units) {
 const besides = (activity, sameDay) => sameDay.filter(({ id }) => id !== activity.id);
 
 export const typedMinutesWith = (activity, sameDay) =>
-  [activity, ...besides(activity, sameDay)]
-    .filter(({ source }) => source === 'manual')
-    .reduce((total, typed) => total + minutesOf(typed), 0);
+  typedMinutesIn([activity, ...besides(activity, sameDay)]);
 
 // The activity that the fields describe, and their problems keyed as the server keys them.
 export function readForm(fields, { original, isSaved, units, sameDay, now }) {
