@@ -4,8 +4,8 @@ import { MINUTE_MS } from './days.js';
 
 const COUNTS_IN_FULL = { skipped: null, skippedFor: null, sharedMinutes: 0 };
 
-const spanOf = (record) => record.endedAt - record.startedAt;
-const sharedTime = (a, b) => Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt);
+export const spanOf = (record) => record.endedAt - record.startedAt;
+export const sharedTime = (a, b) => Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt);
 const byStart = (a, b) => a.startedAt - b.startedAt;
 const isGps = (record) => record.source === 'gps';
 

@@ -2,6 +2,7 @@
 import { DAY_MS, dayAt, MINUTE_MS } from '#rules/days';
 import { entryProblems, typedMinutesIn } from '#rules/entry';
 import { LIMITS, SESSION_MINUTES } from '#rules/limits';
+import { sharedTime, spanOf } from '#rules/overlap';
 import { wholeMinutes } from '#rules/xp';
 import { prepared } from '../database/prepared.js';
 import { refusal, refuseProblems } from '../errors.js';
@@ -62,9 +63,7 @@ const selectSessionsDuring = prepared((db, { userId, startedAt, endedAt }) =>
     .where('source', '=', 'app'),
 );
 
-const spanOf = ({ startedAt, endedAt }) => endedAt - startedAt;
-const mostlyOverlap = (a, b) =>
-  2 * (Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt)) > Math.min(spanOf(a), spanOf(b));
+const mostlyOverlap = (a, b) => 2 * sharedTime(a, b) > Math.min(spanOf(a), spanOf(b));
 
 export async function checkSession({ db, now }, row) {
   const length = SESSION_MINUTES[row.typeId];
