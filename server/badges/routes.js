@@ -2,16 +2,12 @@
 import { z } from 'zod';
 import { BADGES, earnedDays, isEarned, LADDERS } from '#rules/badges';
 import { prepared } from '../database/prepared.js';
+import { activeDaysOf } from '../ledger/periods.js';
 import { findStanding } from '../ledger/standings.js';
 import { badge, showingsOf } from './unlocked.js';
 
 const selectActiveDays = prepared((db, { userId }) =>
-  db
-    .selectFrom('days')
-    .select(['day', 'xp', 'bodyMinutes', 'mindMinutes', 'spiritEntries', 'answers'])
-    .where('userId', '=', userId)
-    .where((eb) => eb.or([eb('activities', '>', 0), eb('answers', '>', 0)]))
-    .orderBy('day'),
+  activeDaysOf(db, userId).select(['day', 'xp', 'bodyMinutes', 'mindMinutes', 'spiritEntries', 'answers']),
 );
 
 const selectTaskDays = prepared((db, { userId }) =>

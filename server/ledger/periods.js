@@ -4,6 +4,14 @@ import { monthOf } from '#rules/days';
 import { addTotals, NO_TOTALS, TOTALS } from '#rules/totals';
 import { preparedForRows } from '../database/prepared.js';
 
+// The days that make a streak, in date order. A day's row outlives the deletion of its last activity.
+export const activeDaysOf = (db, userId) =>
+  db
+    .selectFrom('days')
+    .where('userId', '=', userId)
+    .where((eb) => eb.or([eb('activities', '>', 0), eb('answers', '>', 0)]))
+    .orderBy('day');
+
 function totalsAdder(table, key, otherColumns = []) {
   const sums = TOTALS.map((column) => [
     column,

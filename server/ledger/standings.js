@@ -5,6 +5,7 @@ import { addTotals, TOTALS } from '#rules/totals';
 import { pointsEarned } from '#rules/xp';
 import { locking } from '../database/dialect.js';
 import { prepared } from '../database/prepared.js';
+import { activeDaysOf } from './periods.js';
 
 const standingOf = (db, { userId }) => db.selectFrom('standings').selectAll().where('userId', '=', userId);
 const selectStanding = prepared(standingOf);
@@ -36,13 +37,7 @@ export const saveStanding = prepared((db, standing) =>
 );
 
 const selectActiveDays = prepared((db, { userId, from }) =>
-  db
-    .selectFrom('days')
-    .select('day')
-    .where('userId', '=', userId)
-    .where('day', '>=', from)
-    .where((eb) => eb.or([eb('activities', '>', 0), eb('answers', '>', 0)]))
-    .orderBy('day'),
+  activeDaysOf(db, userId).select('day').where('day', '>=', from),
 );
 
 const streakSince = async (db, { userId }, from) =>
