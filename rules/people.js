@@ -1,8 +1,6 @@
 // What makes a person, a team and an organisation's settings valid, for forms, files and the server.
 import { LIMITS } from './limits.js';
 
-export const ROLES = ['employee', 'manager', 'admin'];
-
 const LONGEST_EMAIL = 254;
 const MOST_XP_PER_POINT = 1000;
 const EMAIL = /^[^\s\p{C}@<>()[\]\\,;:"]+@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u;

@@ -1,6 +1,4 @@
 // Who may see, join and run a challenge.
-export const ORGANISER_ROLES = ['manager', 'admin'];
-
 const isFor = (challenge, person) => challenge.scope === 'company' || challenge.teamId === person.teamId;
 
 export const mayJoin = (challenge, person) => challenge.status !== 'draft' && isFor(challenge, person);

@@ -1,11 +1,11 @@
 // The routes that show an organiser how a challenge is going.
 import { z } from 'zod';
 import { FINISHED } from '#rules/challenges/progress';
+import { MANAGING_ROLES } from '#rules/roles';
 import { idParams } from '../http/shapes.js';
 import { currentBoard } from '../leaderboards/boards.js';
 import { CSV_CONTENT_TYPE, toCsv } from '../spreadsheets.js';
 import { sharedResponses } from '../tasks/responses.js';
-import { ORGANISER_ROLES } from './access.js';
 import { managedChallenge } from './editing.js';
 
 const HEADINGS = {
@@ -59,7 +59,7 @@ export default [
     method: 'GET',
     url: '/challenges/:id/summary',
     summary: 'How many joined a challenge, finished it, and did each task',
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     params: idParams,
     response: z.object({
       joined: z.int(),
@@ -75,7 +75,7 @@ export default [
     method: 'GET',
     url: '/challenges/:id/results.csv',
     summary: "A challenge's individual leaderboard, for a spreadsheet",
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     params: idParams,
     produces: 'text/csv',
     handler: exportResults,

@@ -2,11 +2,12 @@
 import { z } from 'zod';
 import { ANSWER_KINDS } from '#rules/challenges/tasks';
 import { LIMITS } from '#rules/limits';
+import { MANAGING_ROLES } from '#rules/roles';
 import { found } from '../errors.js';
 import { page, pageQuery } from '../http/paging.js';
 import { day, id, idParams, text } from '../http/shapes.js';
 import { task, tasksOf } from '../tasks/tasks.js';
-import { mayManage, ORGANISER_ROLES } from './access.js';
+import { mayManage } from './access.js';
 import { createChallenge, deleteDraft, editChallenge, isLocked } from './editing.js';
 import { joinChallenge, leaveChallenge, markFinishSeen } from './joining.js';
 import { FILTERS, listChallenges } from './list.js';
@@ -82,7 +83,7 @@ export default [
     method: 'POST',
     url: '/challenges',
     summary: 'Create a challenge: managers for their own team, admins for the company or any team',
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     body: editable,
     handler: createChallenge,
     ...givingDetail,
@@ -91,7 +92,7 @@ export default [
     method: 'PATCH',
     url: '/challenges/:id',
     summary: 'Edit a challenge, or publish a draft with status active',
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     params: idParams,
     body: editable.partial(),
     handler: editChallenge,
@@ -101,7 +102,7 @@ export default [
     method: 'DELETE',
     url: '/challenges/:id',
     summary: 'Delete a draft',
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     params: idParams,
     handler: deleteDraft,
   },

@@ -1,5 +1,6 @@
 // Managers see their own team's engagement, and admins any team's.
 import { z } from 'zod';
+import { MANAGING_ROLES } from '#rules/roles';
 import { found } from '../errors.js';
 import { idParams } from '../http/shapes.js';
 import { findTeam } from '../people/teams.js';
@@ -12,7 +13,7 @@ export default [
     method: 'GET',
     url: '/teams/:id/engagement',
     summary: "A team's engagement, leaving out the caller; figures are null for fewer than 5 people",
-    access: ['manager', 'admin'],
+    access: MANAGING_ROLES,
     params: idParams,
     response: z.object({
       teamName: z.string(),

@@ -1,7 +1,8 @@
 // The field shapes that requests and responses share.
 import { z } from 'zod';
 import { LIMITS } from '#rules/limits';
-import { isEmail, normalEmail, ROLES } from '#rules/people';
+import { isEmail, normalEmail } from '#rules/people';
+import { ROLES } from '#rules/roles';
 import { isTimeZone } from '../time.js';
 
 // PostgreSQL can't store NUL, and half a surrogate pair can't be written as UTF-8.

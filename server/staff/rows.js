@@ -1,5 +1,6 @@
 // Turns one row of a staff file into a person's details, or says what is wrong with it.
-import { isEmail, normalEmail, personProblems, ROLES, teamProblems, tidyName } from '#rules/people';
+import { isEmail, normalEmail, personProblems, teamProblems, tidyName } from '#rules/people';
+import { ROLES } from '#rules/roles';
 
 const ROLE_WORDS = new Map([
   ...ROLES.map((role) => [role, role]),

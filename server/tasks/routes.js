@@ -1,7 +1,7 @@
 // Answers to a challenge's tasks.
 import { z } from 'zod';
 import { LIMITS } from '#rules/limits';
-import { ORGANISER_ROLES } from '../challenges/access.js';
+import { MANAGING_ROLES } from '#rules/roles';
 import { page, pageQuery } from '../http/paging.js';
 import { id, idParams, text } from '../http/shapes.js';
 import { outcome } from '../ledger/outcome.js';
@@ -38,7 +38,7 @@ export default [
     method: 'GET',
     url: '/tasks/:id/responses',
     summary: "A task's answers, newest first, for the challenge's organiser",
-    access: ORGANISER_ROLES,
+    access: MANAGING_ROLES,
     params: idParams,
     query: z.object(pageQuery(25)),
     response: page(sharedResponse),

@@ -1,5 +1,6 @@
 // Thrive sessions: one-to-ones between a manager and a direct report, which nobody else can see.
 import { z } from 'zod';
+import { MANAGING_ROLES } from '#rules/roles';
 import { THRIVE_LIMITS } from '#rules/thrive';
 import { page, pageQuery } from '../http/paging.js';
 import { id, idParams, instant, text } from '../http/shapes.js';
@@ -35,7 +36,7 @@ export default [
     method: 'GET',
     url: '/direct-reports',
     summary: "The caller's direct reports, in name order",
-    access: ['manager', 'admin'],
+    access: MANAGING_ROLES,
     query: z.object(pageQuery(50)),
     response: page(z.object({ id: z.string(), displayName: z.string() })),
     handler: listDirectReports,
@@ -52,7 +53,7 @@ export default [
     method: 'POST',
     url: '/thrive-sessions',
     summary: 'Schedule a session with a direct report',
-    access: ['manager', 'admin'],
+    access: MANAGING_ROLES,
     body: z.object({ employeeId: id, scheduledAt: instant, agenda: items.default([]) }),
     response: session,
     handler: scheduleSession,

@@ -1,10 +1,9 @@
 // Every screen outside the tabs and sign-in. One with `load` is fetched on demand in the web build.
+import { MANAGING_ROLES } from '@wellbeing/rules/roles';
 import CategoryScreen from '../screens/log/CategoryScreen';
 import LogFormScreen from '../screens/log/LogFormScreen';
 import LogScreen from '../screens/log/LogScreen';
 import SummaryScreen from '../screens/log/SummaryScreen';
-
-const ORGANISERS = ['manager', 'admin'];
 
 export default [
   // Logging is in the main chunk, so that it opens with no connection.
@@ -22,7 +21,7 @@ export default [
   {
     name: 'ChallengeEditor',
     path: 'challenges/editor',
-    roles: ORGANISERS,
+    roles: MANAGING_ROLES,
     load: () => import('../screens/challenges/ChallengeEditorScreen'),
   },
   {
@@ -53,13 +52,13 @@ export default [
   {
     name: 'ChallengeResults',
     path: 'challenges/:id/results',
-    roles: ORGANISERS,
+    roles: MANAGING_ROLES,
     load: () => import('../screens/challenges/ChallengeResultsScreen'),
   },
   {
     name: 'TaskAnswers',
     path: 'challenges/:id/tasks/:taskId/answers',
-    roles: ORGANISERS,
+    roles: MANAGING_ROLES,
     load: () => import('../screens/challenges/TaskAnswersScreen'),
   },
 
@@ -119,14 +118,14 @@ export default [
   {
     name: 'ThriveSchedule',
     path: 'thrive/schedule',
-    roles: ORGANISERS,
+    roles: MANAGING_ROLES,
     load: () => import('../screens/thrive/ThriveScheduleScreen'),
   },
 
   {
     name: 'Dashboard',
     path: 'dashboard',
-    roles: ORGANISERS,
+    roles: MANAGING_ROLES,
     load: () => import('../screens/manager/DashboardScreen'),
   },
 

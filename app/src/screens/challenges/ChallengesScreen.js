@@ -1,4 +1,5 @@
 // The Challenges tab: those that the person is in, can join, has seen end, or runs.
+import { MANAGING_ROLES } from '@wellbeing/rules/roles';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import ChipRow from '../../components/ChipRow';
@@ -39,7 +40,7 @@ const FILTERS = [
 ];
 
 export default function ChallengesScreen({ navigation, route }) {
-  const isOrganiser = ['manager', 'admin'].includes(useMe()?.role);
+  const isOrganiser = MANAGING_ROLES.includes(useMe()?.role);
   const filters = FILTERS.filter(({ isForOrganisers }) => isOrganiser || !isForOrganisers);
   const filter = filters.find(({ value }) => value === route.params?.filter) ?? filters[0];
   const query = useLiveList(`/challenges?filter=${filter.value}`);

@@ -1,4 +1,5 @@
 // The person's upcoming and past one-to-ones.
+import { MANAGING_ROLES } from '@wellbeing/rules/roles';
 import { useState } from 'react';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
@@ -34,7 +35,7 @@ function emptyWording(filter, canSchedule) {
 
 export default function ThriveScreen({ navigation }) {
   const userId = useSession((session) => session.userId);
-  const canSchedule = ['manager', 'admin'].includes(useMe()?.role);
+  const canSchedule = MANAGING_ROLES.includes(useMe()?.role);
   const [filter, setFilter] = useState('upcoming');
   const list = usePagedData(`${SESSION_LISTS}filter=${filter}`, { staleTime: 0 });
 

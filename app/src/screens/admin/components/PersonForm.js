@@ -1,5 +1,6 @@
 // Adds or edits one person.
-import { personProblems, ROLES } from '@wellbeing/rules/people';
+import { personProblems } from '@wellbeing/rules/people';
+import { ROLES } from '@wellbeing/rules/roles';
 import Field from '../../../components/Field';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TextField from '../../../components/TextField';
