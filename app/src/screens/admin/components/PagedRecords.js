@@ -1,18 +1,11 @@
-// A list from the server with its loading, empty and failed states, a page at a time.
-import EmptyState from '../../../components/EmptyState';
-import LoadMore from '../../../components/LoadMore';
-import QueryState from '../../../components/QueryState';
+// A paged list from the server, drawn as the console's records.
+import PagedItems from '../../../components/PagedItems';
 import Records from './Records';
 
 export default function PagedRecords({ list, empty, ...records }) {
   return (
-    <QueryState query={list}>
-      {() => (
-        <>
-          {list.items.length === 0 ? <EmptyState {...empty} /> : <Records items={list.items} {...records} />}
-          <LoadMore query={list} />
-        </>
-      )}
-    </QueryState>
+    <PagedItems list={list} empty={empty}>
+      {(items) => <Records items={items} {...records} />}
+    </PagedItems>
   );
 }
