@@ -1,14 +1,13 @@
 // The six ladders of badges. Which are earned, and when, follows from a person's history alone.
+import { plural } from './counts.js';
 import { extendStreak, NO_STREAK } from './streak.js';
 import { levelOf } from './xp.js';
-
-const counted = (count, one, many) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 // `measure` reads all-time totals. `tiers` gives each badge's name and threshold, lowest first.
 export const LADDERS = {
   body: {
     measure: (totals) => totals.bodyMinutes,
-    describe: (count) => counted(count, 'active minute', 'active minutes'),
+    describe: (count) => plural(count, 'active minute'),
     tiers: {
       'Warmed Up': 60,
       'On the Move': 300,
@@ -20,7 +19,7 @@ export const LADDERS = {
   },
   mind: {
     measure: (totals) => totals.mindMinutes,
-    describe: (count) => counted(count, 'mindful minute', 'mindful minutes'),
+    describe: (count) => plural(count, 'mindful minute'),
     tiers: {
       'Deep Breath': 5,
       'Quiet Hour': 60,
@@ -32,7 +31,7 @@ export const LADDERS = {
   },
   spirit: {
     measure: (totals) => totals.spiritEntries,
-    describe: (count) => counted(count, 'journal entry', 'journal entries'),
+    describe: (count) => plural(count, 'journal entry', 'journal entries'),
     tiers: {
       'First Page': 1,
       'Small Joys': 7,
@@ -49,12 +48,12 @@ export const LADDERS = {
   },
   streak: {
     measure: (totals) => totals.longestStreak,
-    describe: (count) => `${counted(count, 'day', 'days')} in a row`,
+    describe: (count) => `${plural(count, 'day')} in a row`,
     tiers: { Spark: 3, Kindling: 7, Campfire: 14, Bonfire: 30, Beacon: 100, 'Eternal Flame': 365 },
   },
   learning: {
     measure: (totals) => totals.answers + totals.taskAnswers,
-    describe: (count) => `${counted(count, 'question', 'questions')} answered`,
+    describe: (count) => `${plural(count, 'question')} answered`,
     tiers: { Curious: 3, Enquirer: 10, Explorer: 30, Scholar: 100, Philosopher: 250, Sage: 500 },
   },
 };

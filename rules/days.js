@@ -3,7 +3,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+export const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const dayAt = (epochMs, offsetMinutes = 0) =>
   new Date(epochMs + offsetMinutes * MINUTE_MS).toISOString().slice(0, 10);

@@ -1,12 +1,13 @@
 // How dates, durations, distances and counts are written. A date may be a day, an instant, epoch ms or a Date.
-import { daysBetween, localDay } from '@wellbeing/rules/days';
+import { formatNumber, plural } from '@wellbeing/rules/counts';
+import { daysBetween, localDay, twoDigits } from '@wellbeing/rules/days';
 import { METRES_IN } from '@wellbeing/rules/entry';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+export { formatNumber, plural };
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 // A bare day is midnight on this device, where `new Date` would take it as UTC.
 export const toDate = (value) => (typeof value === 'string' ? parseISO(value) : new Date(value));
@@ -29,10 +30,6 @@ export const formatMoment = (value) =>
   `${nearbyName(value)?.toLowerCase() ?? formatDay(value)} at ${formatTime(value)}`;
 
 export const formatDayRange = (from, to) => `${formatDate(from, 'd MMM')} – ${formatDate(to)}`;
-
-export const formatNumber = (number) => number.toLocaleString('en');
-
-export const plural = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
 
 export function formatMinutes(total) {
   const hours = Math.floor(total / 60);

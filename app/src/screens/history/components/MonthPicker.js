@@ -1,4 +1,5 @@
 // Jumps to any month up to the latest.
+import { twoDigits } from '@wellbeing/rules/days';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/Chip';
@@ -11,8 +12,7 @@ import { formatDate } from '../../../data/format';
 import { layout } from '../../../theme';
 
 const yearOf = (month) => Number(month.slice(0, 4));
-const monthsOf = (year) =>
-  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+const monthsOf = (year) => Array.from({ length: 12 }, (_, index) => `${year}-${twoDigits(index + 1)}`);
 
 export default function MonthPicker({ value, latest, onChange, onClose }) {
   const [year, setYear] = useState(yearOf(value));
