@@ -80,4 +80,4 @@ export default [
     response: list(z.object({ email: z.string(), label: z.string(), displayName: z.string() })),
     handler: (context) => ({ items: skipsCode(context) ? Object.values(PERSONAS) : [] }),
   },
-];
+].map((route) => ({ ...route, receipt: false }));

@@ -3,20 +3,24 @@ import { z } from 'zod';
 import { lockStanding } from '../ledger/standings.js';
 import { createBodyQueue, refusalOfCrowded } from './bodies.js';
 import { createGuard } from './guard.js';
-import { once } from './receipts.js';
+import { keepsReceipt, once, onceFinished } from './receipts.js';
 import { transact } from './transact.js';
 import { validatorCompiler } from './validation.js';
 
 export const jsonSchema = (shape, io) =>
   z.toJSONSchema(shape, { target: 'openapi-3.0', io, unrepresentable: 'any' });
 
-const direct = (route, context) => route.handler(context);
+function direct(route, context) {
+  const work = () => route.handler(context);
+  return keepsReceipt(route) ? onceFinished(context, work) : work();
+}
 
 async function write(route, context) {
   context.prepared = await route.prepare?.(context);
   return transact(context, async (inside) => {
     inside.standing = await lockStanding(inside.db, inside.me.id);
-    const result = await once(inside, () => route.handler(inside));
+    const work = () => route.handler(inside);
+    const result = await (keepsReceipt(route) ? once(inside, work) : work());
     return route.present ? route.present(inside, result) : result;
   });
 }

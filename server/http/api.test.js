@@ -109,6 +109,17 @@ test('/openapi.json describes every route', async (t) => {
   assert.equal(paths['/activities/{id}'].delete.parameters[0].in, 'path');
 });
 
+test('/openapi.json offers the key on every write but those under /auth', async (t) => {
+  const { stranger } = await serverFor(t);
+  const { paths } = await stranger.get('/openapi.json');
+  for (const [path, operations] of Object.entries(paths)) {
+    for (const [method, { parameters }] of Object.entries(operations)) {
+      const isOffered = parameters.some(({ name }) => name === 'Idempotency-Key');
+      assert.equal(isOffered, method !== 'get' && !path.startsWith('/auth/'), `${method} ${path}`);
+    }
+  }
+});
+
 test('a long reply is compressed for a client that accepts it', async (t) => {
   const server = await serverFor(t);
   const headers = { authorization: `Bearer ${server.admin.token}`, 'accept-encoding': 'gzip' };

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { version } from '../version.js';
 import { jsonSchema } from './api.js';
+import { keepsReceipt } from './receipts.js';
 
 const error = z.object({
   code: z.string(),
@@ -37,17 +38,16 @@ function success({ produces, response }) {
 }
 
 function operation(route) {
-  const { method, summary, access, params, query } = route;
-  const isPublic = access === 'public';
+  const { summary, access, params, query } = route;
   const receiptKey = { name: 'Idempotency-Key', in: 'header', required: false, schema: { type: 'string' } };
   return {
     summary,
     description: Array.isArray(access) ? `Roles: ${access.join(', ')}.` : undefined,
-    security: isPublic ? [] : undefined,
+    security: access === 'public' ? [] : undefined,
     parameters: [
       ...parametersIn('path', params),
       ...parametersIn('query', query),
-      ...(method === 'GET' || isPublic ? [] : [receiptKey]),
+      ...(keepsReceipt(route) ? [receiptKey] : []),
     ],
     requestBody: requestBody(route),
     responses: { ...success(route), default: { $ref: '#/components/responses/Error' } },

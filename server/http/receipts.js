@@ -13,9 +13,17 @@ const findReceipt = prepared((db, { userId, key }) =>
     .where('key', '=', key),
 );
 
-const saveReceipt = prepared((db, { userId, key, fingerprint, result }) =>
-  db.insertInto('receipts').values({ userId, key, fingerprint, result }),
+const insertReceipt = (db, { userId, key, fingerprint, result }) =>
+  db.insertInto('receipts').values({ userId, key, fingerprint, result });
+
+const saveReceipt = prepared(insertReceipt);
+
+const saveFirstReceipt = prepared((db, receipt) =>
+  insertReceipt(db, receipt).onConflict((conflict) => conflict.doNothing()),
 );
+
+export const keepsReceipt = ({ method, access, receipt }) =>
+  method !== 'GET' && access !== 'public' && receipt !== false;
 
 const fingerprintOf = ({ method, url, body }) =>
   createHash('sha256')
@@ -24,8 +32,7 @@ const fingerprintOf = ({ method, url, body }) =>
     .digest('base64url')
     .slice(0, 16);
 
-// The caller's row must be locked, so that two copies of a request can't both miss the receipt.
-export async function once({ db, me, request }, work) {
+async function replayOrDo({ db, me, request }, work, save) {
   const key = request.headers['idempotency-key'];
   if (!key) return work();
   if (key.length > KEY_CHARACTERS) {
@@ -38,6 +45,16 @@ export async function once({ db, me, request }, work) {
   if (receipt) return JSON.parse(receipt.result);
 
   const result = await work();
-  await saveReceipt(db, { userId: me.id, key, fingerprint, result: JSON.stringify(result ?? null) });
+  await save({ userId: me.id, key, fingerprint, result: JSON.stringify(result ?? null) });
   return result;
 }
+
+// The caller's row must be locked, so that two copies of a request can't both miss the receipt.
+export const once = (context, work) =>
+  replayOrDo(context, work, (receipt) => saveReceipt(context.db, receipt));
+
+// For work that spans transactions. No lock is held, so a copy that arrives before the first has finished runs too.
+export const onceFinished = (context, work) =>
+  replayOrDo(context, work, (receipt) =>
+    context.server.database.write((db) => saveFirstReceipt(db, receipt)),
+  );

@@ -90,3 +90,20 @@ test('one person can be invited again, unless deactivated', async (t) => {
   assert.equal((await admin.try.post(`/users/${id}/invitation`)).status, 409);
   assert.equal(mails.length, 2);
 });
+
+test('resending with a key mails nobody again, but a refused attempt can be retried', async (t) => {
+  const { admin, invite, mailer, mails } = await serverFor(t);
+  const [{ id }] = [await invite(), await invite()];
+  const sendOne = () => admin.try.post(`/users/${id}/invitation`, undefined, { 'idempotency-key': 'one' });
+  const sendRest = () => admin.post('/invitations', {}, { 'idempotency-key': 'rest' });
+
+  t.mock.method(mailer, 'send', () => Promise.reject(refusal('mail_unavailable')), { times: 1 });
+  assert.equal((await sendOne()).status, 503);
+  const first = await sendOne();
+  assert.equal(first.body.status, 'invited');
+  assert.deepEqual((await sendOne()).body, first.body);
+  assert.equal(mails.length, 1);
+
+  assert.deepEqual([(await sendRest()).sent, (await sendRest()).sent], [1, 1]);
+  assert.equal(mails.length, 2);
+});

@@ -45,6 +45,22 @@ test('the same file again changes nothing, even when sent twice at once', async 
   ]);
 });
 
+test('a resend with a key reports the first counts, and undoes no later edit', async (t) => {
+  const { admin } = await serverFor(t);
+  const send = (rows, key) =>
+    admin.try.post('/users/import', fileOf(rows), { 'content-type': 'text/csv', 'idempotency-key': key });
+  const first = await send(STAFF, 'staff');
+  assert.deepEqual(countsOf(first.body), [3, 0, 0, 0]);
+  await importRows(admin, ['ben@,Benjamin,,,']);
+
+  assert.deepEqual((await send(STAFF, 'staff')).body, first.body);
+  assert.equal((await staffOf(admin))[1][0], 'Benjamin');
+  assert.equal((await send(['di@,Di,,,'], 'staff')).body.code, 'key_reused');
+
+  const copies = await Promise.all([send(STAFF, 'racing'), send(STAFF, 'racing')]);
+  assert.deepEqual([copies[0].status, copies[1].status], [200, 200]);
+});
+
 test('a blank cell keeps the old value, a move is recorded, and nobody is reactivated', async (t) => {
   const { admin, clock, database } = await serverFor(t);
   await importRows(admin, STAFF);
