@@ -4,12 +4,14 @@ import Heading from '../../components/Heading';
 import {
   Activity,
   BookOpen,
+  Building2,
   Camera,
   ChartColumn,
   Gift,
   Lock,
   MessageCircle,
   Route,
+  Target,
   Trophy,
   Users,
 } from '../../components/icons';
@@ -59,6 +61,16 @@ const AUDIENCES = [
         icon: ChartColumn,
         title: 'Team engagement',
         hint: `Your team's managers and admins see how active the team is and its average answer, with no names, and only for ${LIMITS.smallestGroup} or more people besides themselves.`,
+      },
+      {
+        icon: Building2,
+        title: 'Programme report',
+        hint: `Admins see monthly totals of people taking part, activities and active minutes, with no names, and only where more than ${LIMITS.smallestGroup} people took part.`,
+      },
+      {
+        icon: Target,
+        title: 'Company goal',
+        hint: "Everyone sees the whole company's total, with no names. In a very small company, others may be able to tell your share.",
       },
     ],
   },
