@@ -1,4 +1,5 @@
-// Tells every part of every server process what has just been committed. Messages carry ids only.
+// Tells every part of every server process what has just been committed.
+// Messages carry ids and challenge progress, and never anyone's words.
 import { EventEmitter } from 'node:events';
 
 // Listeners to `bus.gap` must drop what they remember: messages from other processes were missed.

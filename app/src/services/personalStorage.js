@@ -1,4 +1,4 @@
-// Small JSON values that stay on this device and belong to whoever is signed in: drafts, favourites, switches.
+// Small JSON values that stay on this device and belong to whoever is signed in: drafts, timers, switches.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSession } from '../stores/session';
 
