@@ -14,7 +14,7 @@ const walk = (id, minutes, more) => ({
 const pairs = (...lists) =>
   twinsToAskAbout(...lists).map(({ typed, imported }) => `${typed.id}=${imported.id}`);
 
-test('a twin has the same day and type, and a duration within 20%', () => {
+test('twins match in date and type, and their lengths differ by 20% at most', () => {
   const imports = [walk('watch', 50)];
   assert.deepEqual(pairs([walk('typed', 40)], imports), ['typed=watch']);
   assert.deepEqual(pairs([walk('typed', 39)], imports), []);

@@ -40,7 +40,7 @@ export function contributionOf(challenge, participation, activity) {
   return { part: activity.pillar, amount: reason ? 0 : amountOf(activity), reason };
 }
 
-// An active day has an activity that adds to a target, even one already met.
+// Any activity that feeds a target makes its day active, even once that target is full.
 export function tally(challenge, participation, activities) {
   const totals = { body: 0, mind: 0, spirit: 0 };
   const days = new Set();

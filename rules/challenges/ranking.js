@@ -4,7 +4,7 @@ const SMALLEST_RANKED_TEAM = 3;
 export const RANKING_RULES = {
   individual:
     'People are ranked by progress, then by active days. Those level on both share a place. ' +
-    'An active day has an activity that adds to one of the targets, even one already met. Tasks make none.',
+    'Log anything that counts toward a target, full or not, and that day is active. Tasks alone do not make it so.',
   team:
     'Teams are ranked by the mean progress of everyone in them who is on the board, then by mean active days. ' +
     `A team needs ${SMALLEST_RANKED_TEAM} people on the board to be ranked. ` +

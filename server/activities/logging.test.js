@@ -19,7 +19,7 @@ test('a 30-minute walk earns 60 XP and 6 points, and the same id again earns not
   assert.deepEqual((await admin.get('/activities')).items, [activity]);
 });
 
-test('200 minutes walking and 100 running give 680 in either order, and 400 without the run', async (t) => {
+test('the daily cap pays a run before a walk, whichever came first, and repays the walk when the run goes', async (t) => {
   const server = await serverFor(t);
   const [walk, run] = [{ minutes: 200 }, { typeId: 'running', minutes: 100 }];
   for (const order of [

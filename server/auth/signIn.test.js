@@ -116,7 +116,7 @@ test('tokens, codes and tickets are stored only as hashes', async (t) => {
   for (const secret of [caller.token, `"${code}"`, ticket]) assert.ok(!stored.includes(secret));
 });
 
-test('a sign-in lasts 30 days from its last use', async (t) => {
+test('a token lapses only after 30 idle days', async (t) => {
   const { admin, clock } = await serverFor(t);
   for (const [days, status] of [
     [29, 200],

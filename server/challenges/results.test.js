@@ -30,7 +30,7 @@ test('while results are provisional, late uploads and tasks count but nobody can
   assert.equal(await refusalOf(server.admin.try.post(`${challenge.path}/join`)), '409 challenge_closed');
 });
 
-test("results become final 72 hours after the last day ends in the organisation's time zone", async (t) => {
+test("results are fixed three days after the closing midnight, by the organisation's clock", async (t) => {
   const { server, challenge, me } = await onLastDay(t, { timezone: 'America/Los_Angeles' });
   const finalAt = Date.parse('2027-02-04T00:00:00-08:00');
   server.clock.set(finalAt - 1);

@@ -82,7 +82,7 @@ export default [
   {
     method: 'POST',
     url: '/challenges',
-    summary: 'Create a challenge: managers for their own team, admins for the company or any team',
+    summary: 'Create a challenge; a manager can only make one for the team that they are in',
     access: MANAGING_ROLES,
     body: editable,
     handler: createChallenge,

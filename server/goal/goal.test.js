@@ -15,7 +15,7 @@ async function figuresFor(person) {
 
 const totalFor = async (person) => (await person.get('/goal')).goal.total;
 
-test('the share is 0% while the total is 0, then follows every save and deletion', async (t) => {
+test('the share starts at 0%, and follows every save and deletion', async (t) => {
   const server = await serverFor(t);
   const [ada, ben] = [await server.addPerson(), await server.addPerson()];
   assert.equal((await ada.get('/home')).goal, null);

@@ -95,7 +95,7 @@ test('managers never form a loop, even when two admins save at once', async (t) 
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 400]);
 });
 
-test('the email of an account that has signed in cannot change', async (t) => {
+test('a first sign-in locks the email address', async (t) => {
   const { admin, addPerson } = await serverFor(t);
   const person = await addPerson();
   const edit = (fields) => admin.try.patch(`/users/${person.id}`, fields);

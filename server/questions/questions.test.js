@@ -33,7 +33,7 @@ test('an answer can be changed until local midnight, for no more XP', async (t) 
   assert.equal((await admin.try.post('/answers', { questionId, value: 5 })).body.code, 'question_closed');
 });
 
-test('an answer given before midnight is accepted for 72 hours, and reaches no average after 24', async (t) => {
+test('a queued answer can arrive 72 hours late, but reaches no average after 24', async (t) => {
   const server = await serverFor(t);
   const { id: questionId } = await server.admin.post('/questions', SCALE);
   const arrivals = [

@@ -108,7 +108,7 @@ test('earn 6, redeem 6, delete: refused until the redemption is rejected', async
   assert.equal((await walker.delete(path)).me.points, 0);
 });
 
-test('a correction below zero shows as 0, and the next points fill the gap first', async (t) => {
+test('a debt left by a correction reads as 0 points, and new ones pay it off', async (t) => {
   const { server, redeem, edit } = await shop(t, { cost: 12 });
   const walker = await server.addPerson();
   await walker.patch('/me', { healthSync: true });

@@ -159,7 +159,7 @@ export async function turnOff() {
 }
 
 async function resume(sync, source) {
-  // If the switch can't be read, sync is off until the person turns it on.
+  // A switch that can't be read is taken as off.
   const saved = await personalStorage.get(SWITCH).catch(() => null);
   if (!isCurrent(sync)) return;
   setState({ ...saved, source });

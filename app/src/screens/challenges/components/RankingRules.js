@@ -13,7 +13,7 @@ const TITLE = 'How ranks work';
 const TOPICS = {
   People: RANKING_RULES.individual,
   Teams: RANKING_RULES.team,
-  'After the last day': `Results stay provisional for ${PROVISIONAL_HOURS} hours, so that late watches and offline phones count. Then nothing changes them.`,
+  'After the last day': `Results stay provisional for ${PROVISIONAL_HOURS} hours, in case a watch or phone has yet to sync. After that they are fixed.`,
 };
 
 export default function RankingRules() {
