@@ -86,6 +86,43 @@ test('people are paged, found, deactivated and reactivated', async ({ page, serv
   await expect(rowOf(page, 'Zoë Müller')).toContainText('Signed in');
 });
 
+test('a person is given a role and a manager, and is invited alone', async ({ page, server }) => {
+  const manager = await server.invite({ displayName: 'Priya Nair', role: 'manager' });
+  const ada = await server.invite({ displayName: 'Ada Okafor' });
+  await signIn(page, server.admin, 'admin/people');
+  await button(page, 'Open Ada Okafor').click();
+  await page.getByRole('radio', { name: 'Manager' }).click();
+  await button(page, 'Manager: No manager').click();
+  await button(page, /^Priya Nair/).click();
+  await button(page, 'Save').click();
+  await expect(rowOf(page, 'Ada Okafor')).toContainText(/Manager.*Not invited/);
+  expect((await server.admin.get('/users?search=okafor')).items).toMatchObject([
+    { role: 'manager', managerId: manager.id },
+  ]);
+
+  await button(page, 'Open Ada Okafor').click();
+  await button(page, 'Send invitation').click();
+  await expect(rowOf(page, 'Ada Okafor')).toContainText('Invited');
+  await expect.poll(() => server.mails.map(({ to }) => to)).toEqual([ada.email]);
+});
+
+test('a team is renamed, and only an empty one can be deleted', async ({ page, server }) => {
+  await server.invite({ teamId: (await server.addTeam('Design')).id });
+  await server.addTeam('Legal');
+  await signIn(page, server.admin, 'admin/teams');
+  await button(page, 'Open Design').click();
+  await field(page, 'Team name').fill('Product');
+  await expect(button(page, 'Delete this empty team')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(rowOf(page, 'Product')).toContainText('1 person');
+
+  await button(page, 'Open Legal').click();
+  await button(page, 'Delete this empty team').click();
+  await expect(page.getByText('Team deleted')).toBeVisible();
+  await expect(rowOf(page, 'Legal')).toBeHidden();
+  expect((await server.admin.get('/teams')).items).toMatchObject([{ name: 'Product' }]);
+});
+
 test('an unreadable file is explained, and a preview shows bad rows before anything changes', async ({
   page,
   server,

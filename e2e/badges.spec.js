@@ -1,8 +1,8 @@
 // Badges and the company goal in a browser.
 import { addDays, monthOf } from '#rules/days';
 import { dayIn } from '../server/time.js';
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-import { button, logByForm } from './support/logging.js';
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
+import { logByForm } from './support/logging.js';
 
 const daysAgo = (count) => addDays(dayIn('Europe/London', Date.now()), -count);
 const earnedOn = (day) => {

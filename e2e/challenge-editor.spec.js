@@ -2,10 +2,8 @@
 import { readFile } from 'node:fs/promises';
 import { addWalker } from '../server/testing/challenges.js';
 import { dayFromToday, pageOf, runningChallenge } from './support/challenges.js';
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { button, expect, expectAccessible, field, signIn, test } from './support/index.js';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const listed = async (person, filter) => (await person.get(`/challenges?filter=${filter}`)).items;
 
 test('a manager adapts a template, keeps it as a draft, then publishes it to their team', async ({
@@ -115,7 +113,12 @@ test('the organiser sees the counts and exports results that a spreadsheet canno
   const challenge = await runningChallenge(server.admin);
   await addWalker(server, challenge, 100, { displayName: '=SUM(A1)' });
   await addWalker(server, challenge, 10, { displayName: 'Zoë' });
-  await signIn(page, server.admin, pageOf(challenge));
+  await signIn(page, server.admin, 'challenges');
+  await page.getByRole('radio', { name: 'Organising' }).click();
+  const card = button(page, /^Keep moving.* 2 joined 1 finished/);
+  await card.waitFor();
+  await expectAccessible(page);
+  await card.click();
   await page.getByRole('button', { name: /^Results and answers/ }).click();
   await expect(page.getByRole('group', { name: 'Joined: 2' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Finished: 1' })).toBeVisible();

@@ -10,8 +10,7 @@ import {
   pageOf,
   runningChallenge,
 } from './support/challenges.js';
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
 
 const viewTask = (page, state = '') =>
   page.getByRole('button', { name: new RegExp(`^Share a view ${state}`) });

@@ -1,16 +1,20 @@
 // Finding, joining and following a challenge in a browser.
-import { addWalker, writeJournal } from '../server/testing/challenges.js';
+import { addChallenge, addWalker, writeJournal } from '../server/testing/challenges.js';
+import { addSyncingPerson, at, workout } from '../server/testing/workouts.js';
+import { settableClock } from '../server/time.js';
 import { dayFromToday, expectPercent, pageOf, place, runningChallenge } from './support/challenges.js';
-import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
-import { button, expectEarned, openForm } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
+import { expectEarned, openForm } from './support/logging.js';
 
 test('Acceptance 5: Buddy toggle doubles challenge minutes only', async ({ page, server }) => {
   await runningChallenge(server.admin);
   await signIn(page, await server.addPerson());
   await page.getByRole('button', { name: /^No challenges joined/ }).click();
+  await button(page, /^Keep moving/).waitFor();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /^Keep moving/ }).click();
+  await button(page, /^Keep moving/).click();
   await button(page, 'Join').click();
+  await button(page, 'Join the challenge').waitFor();
   await expectAccessible(page);
   await button(page, 'Join the challenge').click();
   await expectPercent(page, 'Body part', 0);
@@ -141,4 +145,39 @@ test("challenges add only the socket's ticket to what Home requests", async ({ p
   await connecting;
   await goOffline(page);
   expect(paths.filter((path) => /^\/(home|auth|challenges)/.test(path))).toEqual(['/home', '/auth/ticket']);
+});
+
+test.describe('ten days into thirty', () => {
+  test.use({ serverOptions: async ({}, use) => use({ clock: settableClock(at('12:00', '2027-01-02')) }) });
+
+  test('an import is corrected and marked as a buddy workout, which catches up the pace', async ({
+    page,
+    server,
+  }) => {
+    const challenge = await addChallenge(server.admin);
+    const me = await addSyncingPerson(server);
+    await challenge.join(me);
+    server.clock.set(at('12:00'));
+    await page.clock.install({ time: server.clock.now() });
+    await me.sync(workout('watch', '07:00', '07:30'));
+    await signIn(page, me, pageOf(challenge));
+    await expectPercent(page, 'Your progress', 30);
+    await expect(page.getByText('Behind pace').filter({ visible: true })).toBeVisible();
+
+    await button(page, /^What counted/).click();
+    await button(page, /^Walking.*\+30 Body minutes/).click();
+    await button(page, 'Edit').click();
+    await button(page, /^Walking 2 XP a minute/).click();
+    await page.getByRole('searchbox').fill('Running');
+    await button(page, /^Running 4 XP a minute/).click();
+    await page.getByRole('switch', { name: 'Buddy workout' }).click();
+    await button(page, 'Save changes').click();
+    await button(page, /^January.*\+60 Body minutes/).click();
+
+    await expectPercent(page, 'Your progress', 60);
+    await expect(page.getByText('On pace').filter({ visible: true })).toBeVisible();
+    expect((await me.get('/activities')).items).toMatchObject([
+      { source: 'health', typeId: 'running', buddy: true, minutes: 30, xp: 120 },
+    ]);
+  });
 });

@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS } from '../rules/days.js';
 import { settableClock } from '../server/time.js';
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-import { button, openTab } from './support/logging.js';
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
+import { openTab } from './support/logging.js';
 
 const NOW = '2027-03-10T12:00:00Z';
 const DAY = '2027-03-10';

@@ -1,10 +1,9 @@
 // GPS recording in a browser whose position and clock the test moves.
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
 
 const METRES_PER_DEGREE = 111_195;
 const HOUR_MS = 3_600_000;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const distance = (page, km) => page.getByRole('group', { name: `Distance: ${km.toFixed(2)} km` });
 
 const standAt = (page, metresNorth) =>

@@ -1,7 +1,5 @@
 // Health sync in a browser: the demo's samples, what everyone else is told, and the privacy page.
-import { expect, expectAccessible, signIn, test } from './support/index.js';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
 
 test.describe('in the demo', () => {
   test.use({ serverOptions: { settings: { demo: true } } });

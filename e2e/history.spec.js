@@ -1,8 +1,8 @@
 // History: its totals, calendar and long list, and editing and deleting from an activity's detail.
 import { addDays, DAY_MS, dayOf, MINUTE_MS } from '../rules/days.js';
 import { settableClock } from '../server/time.js';
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, historyRows, logByForm } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
+import { historyRows, logByForm } from './support/logging.js';
 
 async function openDetail(page, person) {
   await signIn(page, person, 'history');

@@ -1,10 +1,18 @@
 // The journal: writing offline, drafts, editing, deleting, and words that the server refuses.
 import { randomUUID } from 'node:crypto';
 import { dayIn } from '../server/time.js';
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, expectEarned, historyRows, openTab } from './support/logging.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+} from './support/index.js';
+import { expectEarned, historyRows, openTab } from './support/logging.js';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const card = (page, words) => page.getByRole('button').filter({ hasText: words });
 const entriesOf = async (person) => (await person.get('/journal')).items;
 

@@ -1,12 +1,12 @@
 // Leaderboards in a browser: live, long, by team, offline and after the end.
-import { DAY_MS } from '#rules/days';
 import { addWalker } from '../server/testing/challenges.js';
 import { settableClock } from '../server/time.js';
 import { dayFromToday, ownPlace, pageOf, place, runningChallenge } from './support/challenges.js';
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, logByForm } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
+import { logByForm } from './support/logging.js';
 
 const boardOf = (challenge) => pageOf(challenge, '/leaderboard');
+const middayIn = (days) => `${dayFromToday(days)}T12:00:00Z`;
 const live = (page) => page.getByText('Live', { exact: true });
 
 test("one person's save moves another's open leaderboard, also after the server closes the socket", async ({
@@ -138,7 +138,7 @@ test.describe('after the last day', () => {
   test('results are provisional, then final, and a finisher is celebrated', async ({ page, server }) => {
     const challenge = await runningChallenge(server.admin);
     const me = await addWalker(server, challenge, 100);
-    server.clock.advance(10 * DAY_MS);
+    server.clock.set(middayIn(10));
     await signIn(page, me, 'challenges?filter=ended');
     await page.getByRole('button', { name: /^Keep moving Provisional results/ }).click();
     await expect(page.getByRole('heading', { name: 'You finished!' })).toBeVisible();
@@ -149,7 +149,7 @@ test.describe('after the last day', () => {
     await page.getByRole('button', { name: /^See the leaderboard/ }).click();
     await expect(page.getByText('Provisional', { exact: true })).toBeVisible();
 
-    server.clock.advance(3 * DAY_MS);
+    server.clock.set(middayIn(13));
     await page.reload();
     await expect(page.getByText('Final', { exact: true })).toBeVisible();
     await expectAccessible(page);
@@ -159,7 +159,7 @@ test.describe('after the last day', () => {
     const challenge = await runningChallenge(server.admin);
     for (const minutes of [90, 80, 70]) await addWalker(server, challenge, minutes, { displayName: 'Ben' });
     const me = await addWalker(server, challenge, 10);
-    server.clock.advance(15 * DAY_MS);
+    server.clock.set(middayIn(15));
     await page.clock.setSystemTime(server.clock.now());
     await signIn(page, me, 'challenges');
     const result = button(page, 'Keep moving Final results · You reached 10%');
@@ -170,7 +170,7 @@ test.describe('after the last day', () => {
     await expect(place(page, '1st, Ben, 90%')).toBeInViewport();
     await expectAccessible(page);
 
-    await page.clock.setSystemTime(server.clock.now() + DAY_MS);
+    await page.clock.setSystemTime(middayIn(16));
     const fetched = page.waitForResponse(/filter=ended/);
     await page.goto('/app/challenges');
     await fetched;

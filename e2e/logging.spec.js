@@ -1,6 +1,7 @@
 // Logging a Body activity, from the picker to the summary, with and without a connection.
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, expectEarned, historyRows, logByForm, openForm, openTab } from './support/logging.js';
+import { dayFromToday } from './support/challenges.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
+import { expectEarned, historyRows, logByForm, openForm, openTab } from './support/logging.js';
 
 const savedBy = async (person) => (await person.get('/activities')).items;
 
@@ -44,6 +45,21 @@ test('a recent activity is repeated in three taps from every tab', async ({ page
   }
   const swim = { typeId: 'swimming', minutes: 25, distanceM: 1000 };
   await expect.poll(() => savedBy(me)).toMatchObject(Array(5).fill(swim));
+});
+
+test('"Earlier" offers the day before yesterday, and saves the day that is picked', async ({
+  page,
+  server,
+}) => {
+  const me = await server.addPerson();
+  await signIn(page, me, 'log/entry?typeId=walking');
+  await page.getByRole('radio', { name: 'Earlier' }).click();
+  const date = page.getByLabel('Date', { exact: true });
+  await expect(date).toHaveValue(dayFromToday(-2));
+  await expectAccessible(page);
+  await date.fill(dayFromToday(-5));
+  await button(page, 'Save').click();
+  await expect.poll(() => savedBy(me)).toMatchObject([{ day: dayFromToday(-5) }]);
 });
 
 test('a double tap saves once and leaves the summary open', async ({ page, server }) => {

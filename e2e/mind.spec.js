@@ -1,9 +1,8 @@
 // Breathing and focus sessions, on a clock that the test moves. A jump of the clock is a locked phone.
-import { expect, expectAccessible, signIn, test } from './support/index.js';
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
 
 const MINUTE_MS = 60_000;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const activitiesOf = async (person) => (await person.get('/activities')).items;
 
 // The page's clock starts in the past, so that running it forward never overtakes the server's.
@@ -91,4 +90,17 @@ test('focus stopped before 5 minutes is not logged', async ({ page, server }) =>
 
   await expect(button(page, 'Start')).toBeVisible();
   expect(await activitiesOf(person)).toEqual([]);
+});
+
+test('the length steps up and down, as far as its limits', async ({ page, server }) => {
+  await signIn(page, await server.addPerson(), 'breathing');
+  const [shorter, longer] = [button(page, 'Decrease length'), button(page, 'Increase length')];
+  await page.getByRole('radio', { name: '1 min', exact: true }).click();
+  await expect(shorter).toBeDisabled();
+  for (let minutes = 1; minutes < 10; minutes += 1) await longer.click();
+  await expect(longer).toBeDisabled();
+  await shorter.click();
+  await expect(page.getByText('Earns 18 XP')).toBeVisible();
+  await button(page, 'Start').click();
+  await expect(page.getByRole('timer')).toHaveText(/^(9:00|8:\d\d)$/);
 });

@@ -1,8 +1,7 @@
 // Getting around in a browser: addresses, roles, screens fetched on demand, and the keyboard.
-import { expect, expectAccessible, signIn, test } from './support/index.js';
+import { button, expect, expectAccessible, signIn, test } from './support/index.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name });
 
 test('every screen has an address that survives a reload and the back button', async ({ page, server }) => {
   await signIn(page, await server.addPerson());
@@ -45,6 +44,7 @@ test('the admin console is offered to admins, and refuses everyone else', async 
 }) => {
   await signIn(page, await server.addPerson({ role: 'manager' }), 'admin');
   await expect(page.getByText('This is for admins only')).toBeVisible();
+  await expectAccessible(page);
   await page.goto('/app/me');
   await expect(button(page, /^Team dashboard/)).toBeVisible();
   await expect(button(page, /^Admin console/)).toBeHidden();
@@ -58,6 +58,7 @@ test('a screen whose code could not be fetched can be tried again', async ({ pag
   await page.route('**/SettingsScreen-*.js', (route) => route.abort());
   await signIn(page, await server.addPerson(), 'settings');
   await expect(page.getByText("Couldn't open this screen")).toBeVisible();
+  await expectAccessible(page);
 
   await page.unroute('**/SettingsScreen-*.js');
   await button(page, 'Try again').click();

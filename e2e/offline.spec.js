@@ -1,5 +1,6 @@
 // The cache, the queue and the sign-in in a real browser, with its storage, its tabs and its locks.
 import {
+  button,
   expect,
   expectAccessible,
   goOffline,
@@ -8,7 +9,7 @@ import {
   signInWithCode,
   test,
 } from './support/index.js';
-import { button, logByForm } from './support/logging.js';
+import { logByForm } from './support/logging.js';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const activitiesOf = async (person) => (await person.get('/activities')).items;

@@ -1,7 +1,7 @@
 // The daily question: one tap on Home, its comment, and what happens at midnight.
 import { settableClock } from '../server/time.js';
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button, expectEarned } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
+import { expectEarned } from './support/logging.js';
 
 const EVENING = '2027-03-10T23:30:00Z';
 const NEXT_MORNING = '2027-03-11T00:30:00Z';

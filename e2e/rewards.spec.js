@@ -1,7 +1,6 @@
 // Redeeming rewards in a browser.
 import { DAY_MS, instantAt } from '#rules/days';
-import { expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import { button, expect, expectAccessible, goOffline, signIn, test } from './support/index.js';
 
 // Opens Rewards for a person with 100 points, where one reward of 80 is left.
 async function openShop(page, server) {

@@ -1,10 +1,10 @@
 // Signing in and out in a browser, and what a new employee finds.
+import { PERSONAS } from '../server/demo/personas.js';
 import { runningChallenge } from './support/challenges.js';
-import { expect, expectAccessible, signIn, signInWithCode, test } from './support/index.js';
+import { button, expect, expectAccessible, signIn, signInWithCode, test } from './support/index.js';
 
 const emailField = (page) => page.getByRole('textbox', { name: 'Work email' });
 const codeField = (page) => page.getByRole('textbox', { name: 'Six-digit code' });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function sendEmail(page, email, screen = '') {
   await page.goto(`/app/${screen}`);
@@ -110,4 +110,20 @@ test('a sign-in that the server has ended returns to Sign in, saying why', async
   await signIn(page, person, 'me');
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   await expect(emailField(page)).toBeVisible();
+});
+
+test.describe('in the demo', () => {
+  test.use({ serverOptions: { settings: { demo: true } } });
+
+  test('each of its people is offered, and one tap signs in', async ({ page, server }) => {
+    const { email, displayName } = PERSONAS.manager;
+    await server.invite({ email, displayName });
+    await page.goto('/app/');
+    for (const persona of Object.values(PERSONAS))
+      await expect(button(page, `${persona.label} ${persona.displayName}`)).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, 'Manager Priya Nair').click();
+    await expect(page.getByRole('heading', { name: /^Good \w+, Priya$/ })).toBeVisible();
+  });
 });

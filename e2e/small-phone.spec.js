@@ -1,10 +1,13 @@
-// An employee's screens on the smallest phone: each is accessible, and each control is wide enough for a thumb.
+// An employee's screens on the smallest phone and a desktop: each is accessible, and each control is wide enough for a thumb.
+import { DESKTOP } from './support/console.js';
 import { button, expect, expectAccessible, signIn, test } from './support/index.js';
 
 const TARGET = 44;
 const CONTROLS = 'button, input, textarea, [role=button], [role=radio], [role=switch], [role=tab]';
 
-test.use({ viewport: { width: 320, height: 568 } });
+const SMALL_PHONE = { width: 320, height: 568 };
+
+test.use({ viewport: SMALL_PHONE });
 
 const smallControls = (page) =>
   page
@@ -19,9 +22,15 @@ const smallControls = (page) =>
     );
 
 async function expectUsable(page, words) {
-  await expect(page.getByText(words).filter({ visible: true }).first()).toBeVisible();
-  await expectAccessible(page);
-  expect(await smallControls(page), `small controls beside "${words}"`).toEqual([]);
+  const shown = page.getByText(words).filter({ visible: true }).first();
+  await expect(shown).toBeVisible();
+  for (const viewport of [DESKTOP, SMALL_PHONE]) {
+    await page.setViewportSize(viewport);
+    await expect(shown).toBeVisible();
+    await expectAccessible(page);
+    const message = `small controls beside "${words}" at ${viewport.width}`;
+    await expect.poll(() => smallControls(page), { message }).toEqual([]);
+  }
 }
 
 async function openWithAWalk(page, server, address) {

@@ -1,8 +1,15 @@
 // Thrive sessions, with the manager and the employee on a device each.
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
-import { button } from './support/logging.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goOffline,
+  goOnline,
+  signIn,
+  test,
+} from './support/index.js';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const listed = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 
 async function pair(server) {
@@ -60,8 +67,10 @@ test('a manager runs a session, and the employee reads all but the private notes
   await expect(theirs.getByText('Nothing scheduled')).toBeVisible();
   await expect(button(theirs, 'Schedule a session')).toBeHidden();
   await theirs.getByRole('radio', { name: 'Past' }).click();
+  const completed = button(theirs, /Priya Tomorrow at 15:30 Completed/);
+  await completed.waitFor();
   await expectAccessible(theirs);
-  await theirs.getByRole('button', { name: /Priya Tomorrow at 15:30 Completed/ }).click();
+  await completed.click();
   await expect(listed(theirs, 'Agenda')).toHaveText([/Workload/]);
   await expect(listed(theirs, 'Agreed actions')).toHaveText([/Book leave/]);
   await expect(field(theirs, 'Private notes')).toHaveValue('');
@@ -105,4 +114,21 @@ test("notes that can't be saved offline are still there after a reload", async (
   await page.reload();
   await saveNotes(page, 'Private notes');
   expect((await employee.get(path)).privateNotes).toEqual({ [employee.id]: 'Ask about the course' });
+});
+
+test('cancelling asks first, and moves the session to Past for the employee', async ({ page, server }) => {
+  const { manager, employee, address, path } = await scheduled(server);
+  await signIn(page, manager, address);
+  await button(page, 'Cancel session').click();
+  await button(page, 'Keep it').click();
+  expect((await employee.get(path)).status).toBe('scheduled');
+
+  await button(page, 'Cancel session').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(button(page, 'Reopen session')).toBeVisible();
+
+  await signIn(page, employee, 'thrive');
+  await expect(page.getByText('Nothing scheduled')).toBeVisible();
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await expect(button(page, /Priya Today at .* Cancelled/)).toBeVisible();
 });

@@ -1,6 +1,5 @@
 // Drives health sync from the Settings screen, on whichever health store this platform has.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DAY_MS } from '@wellbeing/rules/days';
 import { Platform } from 'react-native';
 import { healthItems } from '../src/services/health/uploads';
 import { useHealthSync } from '../src/stores/healthSync';
@@ -8,12 +7,17 @@ import { setAppState } from './appState';
 import { phone as healthKit } from './fakes/@kingstinct/react-native-healthkit';
 import { phone as healthConnect } from './fakes/react-native-health-connect';
 import { network } from './network';
+import { press } from './press';
 import { openScreen, renderApp } from './renderApp';
 
 export const store = Platform.select({ ios: healthKit, android: healthConnect });
 
 // On the phone's own clock.
-export const daysAgoAt = (days, hour) => new Date(Date.now() - days * DAY_MS).setHours(hour, 0, 0, 0);
+export function daysAgoAt(days, hour) {
+  const date = new Date();
+  date.setDate(date.getDate() - days);
+  return date.setHours(hour, 0, 0, 0);
+}
 
 export const saveDailyRuns = (...ids) =>
   ids.forEach((id, index) => store.save({ id, start: daysAgoAt(index + 1, 7), minutes: 30, metres: 5000 }));
@@ -25,10 +29,6 @@ export const batchesSent = () =>
     .map(({ body }) => JSON.parse(body).workouts.map(({ externalId }) => externalId));
 
 export const syncSwitch = () => screen.getByRole('switch', { name: /Sync workouts/ });
-
-export async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function openSettings(person) {
   await renderApp(person);

@@ -1,5 +1,6 @@
 // Gives each test a real server of its own, and fails the test if a page throws.
 import { test as base, expect } from '@playwright/test';
+import { MIDNIGHT_MARGIN_MS, waitOutMidnight } from '../../server/testing/midnight.js';
 import { startTestServer } from '../../server/testing/testServer.js';
 import { systemClock } from '../../server/time.js';
 import { dropSocketsWhenOffline } from './network.js';
@@ -14,6 +15,12 @@ async function prepare(context, pageErrors) {
 }
 
 export const test = base.extend({
+  // With a timeout of its own, so that the wait takes none of the test's time.
+  clearOfMidnight: [
+    async ({ timezoneId }, use) => use(await waitOutMidnight(timezoneId)),
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
+  ],
+
   // Passed to startTestServer. The browser runs on real time, so by default the server does too.
   serverOptions: [{}, { option: true }],
 

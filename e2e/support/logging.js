@@ -2,8 +2,6 @@
 import { expect } from '@playwright/test';
 import { button } from './controls.js';
 
-export { button };
-
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 export const historyRows = (page, text = /XP/) =>

@@ -17,12 +17,8 @@ async function setOnline(page, online) {
   await page.waitForFunction((expected) => navigator.onLine === expected, online);
 }
 
-// The app starts fetching its other screens a second after Home shows, one after another.
-const QUIET_MS = 1500;
-
 export async function goOffline(page) {
-  const asksForScript = () => page.waitForRequest(/\.js$/, { timeout: QUIET_MS }).then(Boolean, () => false);
-  while (await asksForScript());
+  await page.waitForFunction(() => window.hasPrefetchedScreens, null, { timeout: 30_000 });
   await setOnline(page, false);
 }
 

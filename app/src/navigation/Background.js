@@ -19,6 +19,8 @@ async function prefetchScreens(role) {
     // A screen that fails here is fetched again when it is opened.
     await preload(load).catch(() => {});
   }
+  // Browser tests wait for this before they cut the connection.
+  globalThis.hasPrefetchedScreens = true;
 }
 
 export default function Background({ role }) {

@@ -7,16 +7,13 @@ import { joinedChallenge } from '../../../testing/challenges';
 import { picker } from '../../../testing/fakes/expo-image-picker';
 import { network } from '../../../testing/network';
 import { quitApp, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 import { useQueue } from '../../services/queue/items';
 
 let server;
 let challenge;
 let person;
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function photoOf(width, height, format = 'jpeg') {
   const pixels = sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });

@@ -6,7 +6,6 @@ import {
   batchesSent,
   comeToTheFront,
   openSettings,
-  press,
   saveDailyRuns,
   store,
   syncEnded,
@@ -14,6 +13,7 @@ import {
   turnOnSync,
 } from '../../../testing/healthSync';
 import { startServer } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 
 let person;
 

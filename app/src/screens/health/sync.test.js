@@ -7,7 +7,6 @@ import {
   comeToTheFront,
   daysAgoAt,
   openSettings,
-  press,
   saveDailyRuns,
   store,
   syncEnded,
@@ -16,6 +15,7 @@ import {
 } from '../../../testing/healthSync';
 import { network } from '../../../testing/network';
 import { quitApp, startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { hurryUntil } from '../../../testing/queue';
 
 let server;

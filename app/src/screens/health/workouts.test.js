@@ -5,13 +5,13 @@ import {
   comeToTheFront,
   daysAgoAt,
   openSettings,
-  press,
   store,
   syncEnded,
   turnOnSync,
 } from '../../../testing/healthSync';
 import { network } from '../../../testing/network';
 import { startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 
 const start = daysAgoAt(1, 7);
 let person;

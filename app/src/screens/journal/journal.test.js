@@ -3,13 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disk } from '../../../testing/fakes/@react-native-async-storage/async-storage';
 import { network } from '../../../testing/network';
 import { quitApp, startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 
 let person;
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function write(text) {
   fireEvent.changeText(await screen.findByLabelText('Reflection'), text);

@@ -3,15 +3,12 @@ import { addDays, localDay } from '@wellbeing/rules/days';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disk } from '../../../testing/fakes/@react-native-async-storage/async-storage';
 import { startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 import { refresh } from '../../services/cache';
 
 let server;
 let person;
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const saved = async () => (await person.get('/activities')).items;

@@ -2,14 +2,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { network } from '../../../testing/network';
 import { startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 let person;
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 const search = (text) => fireEvent.changeText(screen.getByLabelText('Search activities'), text);
 const currentScreen = () => navigationRef.getCurrentRoute();

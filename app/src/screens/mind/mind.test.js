@@ -1,5 +1,5 @@
 // Breathing and focus on a phone: the phases, haptics, the screen kept on, and a locked phone.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setAppState } from '../../../testing/appState';
 import { passSeconds, stopClock } from '../../../testing/deviceClock';
 import { disk } from '../../../testing/fakes/@react-native-async-storage/async-storage';
@@ -7,14 +7,11 @@ import { felt } from '../../../testing/fakes/expo-haptics';
 import { isKeptAwake } from '../../../testing/fakes/expo-keep-awake';
 import { killApp } from '../../../testing/outdoors';
 import { startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 // Loaded ahead, because compiling Reanimated takes longer than a query waits.
 import './BreathingScreen';
 import { PATTERNS, phaseAt } from './patterns';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function start(name, length) {
   stopClock();

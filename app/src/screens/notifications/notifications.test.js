@@ -1,6 +1,7 @@
 // Notifications in the whole app: registering, the switches, and where a message leads.
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { quitApp, startServer } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { openScreen, renderApp } from '../../../testing/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 import { pushGateway } from '../../services/push';
@@ -8,10 +9,6 @@ import { TOPICS } from './topics';
 
 let server;
 let register;
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function launchToSettings(person) {
   register.mockClear();

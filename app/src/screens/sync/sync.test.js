@@ -2,16 +2,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { network } from '../../../testing/network';
 import { quitApp, startServer, synced } from '../../../testing/phone';
+import { press } from '../../../testing/press';
 import { renderApp } from '../../../testing/renderApp';
 import { saveActivity } from '../../services/activities';
 import { refresh } from '../../services/cache';
 
 let server;
 let person;
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 const logWalk = () => act(() => saveActivity(person.activity()));
 
