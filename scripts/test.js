@@ -41,17 +41,10 @@ await main(async () => {
   await ensureDependencies();
 
   const names = chosen ? [chosen] : Object.keys(SUITES);
-  const failed = [];
+  // A suite that fails ends the run, which leaves its list of failures at the end of the output.
   for (const name of names) {
     console.log(`\n=== Tests: ${name} ===\n`);
-    try {
-      await suites[name](args);
-    } catch (error) {
-      if (!(error instanceof StepFailed)) throw error;
-      console.error(error.message);
-      failed.push(name);
-    }
+    await suites[name](args);
   }
-  if (failed.length > 0) throw new StepFailed(`Failed: ${failed.join(', ')}.`);
   console.log(`\nPassed: ${names.join(', ')}.`);
 });
