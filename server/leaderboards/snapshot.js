@@ -1,4 +1,5 @@
 // One challenge's leaderboard in memory, brought up to date by rereading only the people who changed.
+import { oneAtATime } from '#rules/oneAtATime';
 import { isDue, storeResultsIfDue } from '../challenges/results.js';
 import { readChallenge } from '../challenges/rows.js';
 import { everyoneOn, someOn } from './people.js';
@@ -17,7 +18,7 @@ export class Snapshot {
   #server;
   // The people who changed, oldest first, each until their change has been read.
   #unread = new Map();
-  #lastUpdate = Promise.resolve();
+  #inTurn = oneAtATime();
   #nextUpdate = null;
 
   constructor(server, challengeId) {
@@ -56,10 +57,7 @@ export class Snapshot {
 
   // Callers who arrive during one update share the next.
   update() {
-    if (!this.#nextUpdate) {
-      this.#nextUpdate = this.#lastUpdate.then(() => this.#read());
-      this.#lastUpdate = Promise.allSettled([this.#nextUpdate]);
-    }
+    this.#nextUpdate ??= this.#inTurn(() => this.#read());
     return this.#nextUpdate;
   }
 

@@ -1,6 +1,7 @@
 // Turns an upload into an upright JPEG of modest size with no metadata, or refuses it.
 import sharp from 'sharp';
 import { LIMITS } from '#rules/limits';
+import { oneAtATime } from '#rules/oneAtATime';
 import { refusal } from '../errors.js';
 
 const LONGEST_SIDE = 1600;
@@ -36,16 +37,12 @@ async function reencode(bytes) {
     .catch(notAnImage);
 }
 
-let lastInLine = Promise.resolve();
+const inTurn = oneAtATime();
 let waiting = 0;
 
 // One at a time, since a decoded photo is many times the size of its file.
 export async function cleanPhoto(bytes) {
   if (waiting >= MOST_WAITING) throw refusal('busy', undefined, { retryAfterSec: 2 });
   waiting += 1;
-  const cleaned = lastInLine.then(() => reencode(bytes));
-  lastInLine = Promise.allSettled([cleaned]).then(() => {
-    waiting -= 1;
-  });
-  return cleaned;
+  return inTurn(() => reencode(bytes)).finally(() => (waiting -= 1));
 }

@@ -1,6 +1,7 @@
 // Admins import their staff from an HR system's file.
 import { z } from 'zod';
 import { LIMITS } from '#rules/limits';
+import { oneAtATime } from '#rules/oneAtATime';
 import { perServer } from '../perServer.js';
 import { applyImport } from './apply.js';
 import { loadKnown } from './known.js';
@@ -8,14 +9,7 @@ import { planImport } from './plan.js';
 import { readStaffFile } from './readStaffFile.js';
 
 // Imports take turns, which bounds memory and makes a file that is sent twice change nothing the second time.
-const turnsOf = perServer(() => ({ last: Promise.resolve() }));
-
-function inTurn(server, work) {
-  const turns = turnsOf(server);
-  const result = turns.last.then(work);
-  turns.last = Promise.allSettled([result]).then(() => {});
-  return result;
-}
+const turnsOf = perServer(oneAtATime);
 
 async function importStaff(context) {
   const { headings, rows } = await readStaffFile(context.body);
@@ -43,6 +37,6 @@ export default [
       headings: z.array(z.string()),
       errors: z.array(z.object({ row: z.number(), message: z.string() })),
     }),
-    handler: (context) => inTurn(context.server, () => importStaff(context)),
+    handler: (context) => turnsOf(context.server)(() => importStaff(context)),
   },
 ];

@@ -1,5 +1,6 @@
 // The GPS recording under way. Every change is written to the device, so it outlives the app's process.
 import { localInstant, MINUTE_MS } from '@wellbeing/rules/days';
+import { oneAtATime } from '@wellbeing/rules/oneAtATime';
 import {
   isPaused,
   lastChange,
@@ -13,7 +14,6 @@ import { create } from 'zustand';
 import { appendFixes } from '../services/location/fixLog';
 import { startUpdates, stopUpdates } from '../services/location/gps';
 import { eraseRecording, readRecording, writeRecording } from '../services/location/savedRecording';
-import { oneAtATime } from '../services/oneAtATime';
 import { readUserId } from '../services/savedSignIn';
 import { onSignOut } from './session';
 

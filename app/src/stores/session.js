@@ -1,9 +1,9 @@
 // Who is signed in, and the steps of signing in and out.
+import { oneAtATime } from '@wellbeing/rules/oneAtATime';
 import { create } from 'zustand';
 import { HOME } from '../services/cache';
 import { wipeSavedCache } from '../services/cache/persistence';
 import { api, ApiError, setCaller } from '../services/http';
-import { oneAtATime } from '../services/oneAtATime';
 import { watchOtherTabs } from '../services/otherTabs';
 import { openPersonalData } from '../services/personalData';
 import { forgetSignIn, readToken, readUserId, saveSignIn, USER_KEY } from '../services/savedSignIn';
