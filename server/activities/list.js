@@ -12,7 +12,7 @@ const cursorKey = z.tuple([dayShape, z.int(), idShape]);
 const selectPage = prepared((db, { userId, from, day, startedAt, id, pillar, limit }) =>
   countedActivities(db, userId)
     .clearSelect()
-    .select(SHOWN_COLUMNS)
+    .select([...SHOWN_COLUMNS, 'arrival', 'receivedAt'])
     .where('day', '>=', from)
     .where(sql`("day", "startedAt", "id") < (${day}, ${startedAt}, ${id})`)
     .where('pillar', 'like', pillar)
@@ -22,11 +22,13 @@ const selectPage = prepared((db, { userId, from, day, startedAt, id, pillar, lim
     .limit(limit),
 );
 
+// `present` is given each row, which also holds what a challenge needs to judge it.
 export async function listActivities(
   { db, me },
   { from = '0000', to = '9999', pillar = '%', cursor, limit },
+  present = presentActivity,
 ) {
   const [day, startedAt, id] = readCursor(cursor, cursorKey) ?? [to, Number.MAX_SAFE_INTEGER, ''];
   const rows = await selectPage(db, { userId: me.id, from, day, startedAt, id, pillar, limit: limit + 1 });
-  return toPage(rows, limit, { keyOf: (row) => [row.day, row.startedAt, row.id], present: presentActivity });
+  return toPage(rows, limit, { keyOf: (row) => [row.day, row.startedAt, row.id], present });
 }

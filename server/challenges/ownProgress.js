@@ -4,7 +4,7 @@ import { contributionOf } from '#rules/challenges/counting';
 import { goalsOf } from '#rules/challenges/parts';
 import { progressOf } from '#rules/challenges/progress';
 import { listActivities } from '../activities/list.js';
-import { activity } from '../activities/shapes.js';
+import { activity, presentActivity } from '../activities/shapes.js';
 import { page, pageQuery } from '../http/paging.js';
 import { idParams, list } from '../http/shapes.js';
 import { tasksOf } from '../tasks/tasks.js';
@@ -49,23 +49,11 @@ async function dayByDay(context) {
 
 async function judgedActivities(context) {
   const row = await joinedChallenge(context);
-  const { items, next } = await listActivities(context, {
-    ...context.query,
-    from: row.startsAt,
-    to: row.endsAt,
-  });
-  if (items.length === 0) return { items, next };
-  // The verdict needs columns that an activity does not show.
-  const stored = await activitiesDuring(context.db, {
-    ...row,
-    startsAt: items.at(-1).day,
-    endsAt: items[0].day,
-  });
-  const byId = new Map(stored.map((each) => [each.id, each]));
-  const judged = items
-    .filter(({ id }) => byId.has(id))
-    .map((each) => ({ activity: each, ...verdictOn(row, byId.get(each.id)) }));
-  return { items: judged, next };
+  const during = { from: row.startsAt, to: row.endsAt, ...context.query };
+  return listActivities(context, during, (each) => ({
+    activity: presentActivity(each),
+    ...verdictOn(row, each),
+  }));
 }
 
 export default [
