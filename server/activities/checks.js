@@ -1,6 +1,6 @@
 // Whether a typed entry, a GPS record or a session in the app may be stored.
 import { DAY_MS, dayAt, MINUTE_MS } from '#rules/days';
-import { entryProblems, typedMinutesIn } from '#rules/entry';
+import { entryProblems } from '#rules/entry';
 import { LIMITS, SESSION_MINUTES } from '#rules/limits';
 import { sharedTime, spanOf } from '#rules/overlap';
 import { wholeMinutes } from '#rules/xp';
@@ -15,22 +15,10 @@ function latestToday({ me, now }, offsetMinutes) {
   return byOffset > byZone ? byOffset : byZone;
 }
 
-const selectOthersTyped = prepared((db, { userId, day, id }) =>
-  countedActivities(db, userId)
-    .clearSelect()
-    .select(['source', 'durationSec'])
-    .where('day', '=', day)
-    .where('source', '=', 'manual')
-    .where('id', '!=', id),
-);
-
 // An edit that leaves the date alone is fine however old the entry is.
-export async function checkTyped(context, row, { isDateNew }) {
+export function checkTyped(context, row, { isDateNew }) {
   const today = isDateNew ? latestToday(context, row.offsetMinutes) : row.day;
   refuseProblems(entryProblems(row, { today, daysBack: LIMITS.typedDaysBackAccepted }));
-
-  const sameDay = [row, ...(await selectOthersTyped(context.db, row))];
-  if (typedMinutesIn(sameDay) > LIMITS.typedMinutesPerDay) throw refusal('day_full');
 }
 
 function timeProblems({ startedAt, endedAt }, now) {

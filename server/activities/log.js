@@ -70,7 +70,7 @@ export async function editActivity(context) {
     ...(startedAt && startingAt(startedAt)),
   };
   if (row.source === 'manual') {
-    await checkTyped(context, edited, { isDateNew: edited.day !== row.day });
+    checkTyped(context, edited, { isDateNew: edited.day !== row.day });
   } else {
     const measured = ['startedAt', 'day', 'durationSec', 'distanceM'].find(
       (column) => edited[column] !== row[column],

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { postgresUrl } from '../testing/databases.js';
 import { serverFor } from '../testing/testServer.js';
 import { prepared, preparedForIds } from './prepared.js';
 
@@ -64,3 +65,44 @@ test('a query that ran before a table gained a column gives that column afterwar
   await server.database.write((db) => sql`alter table "teams" add "size" integer default 7`.execute(db));
   assert.equal((await read()).size, 7);
 });
+
+const insertTeam = prepared((db, { id, orgId }) =>
+  db.insertInto('teams').values({ id, orgId, name: id, nameKey: id }),
+);
+
+test('a write that fails undoes its transaction and is reported, whatever follows it', async (t) => {
+  const { database, orgId } = await serverFor(t);
+  const endings = {
+    nothing: () => {},
+    'a read': selectTeams,
+    'many writes': async (db) => {
+      for (let id = 0; id < 30; id += 1) await insertTeam(db, { id: `more ${id}`, orgId });
+    },
+  };
+  for (const [name, ending] of Object.entries(endings)) {
+    const failing = database.write(async (db) => {
+      await insertTeam(db, { id: 'twice', orgId });
+      await insertTeam(db, { id: 'twice', orgId });
+      await ending(db);
+    });
+    await assert.rejects(failing, /unique constraint/i, name);
+    assert.deepEqual(await selectTeams(database.db), [], name);
+  }
+
+  const seen = await database.write((db) =>
+    insertTeam(db, { id: 'once', orgId }).then(() => selectTeams(db)),
+  );
+  assert.equal(seen.length, 1);
+  assert.deepEqual(await selectTeams(database.db), seen);
+});
+
+test(
+  "work that outlives its transaction can't write",
+  { skip: !postgresUrl && 'needs TEST_DATABASE_URL' },
+  async (t) => {
+    const { database, orgId } = await serverFor(t);
+    const { db } = await database.write(async (inside) => ({ db: inside }));
+    await assert.rejects(insertTeam(db, { id: 'late', orgId }), /transaction is over/);
+    assert.deepEqual(await selectTeams(database.db), []);
+  },
+);

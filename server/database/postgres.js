@@ -2,6 +2,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { openChannel } from './channel.js';
+import { runTransaction } from './postgresTransaction.js';
 import { shortcuts, statementName } from './prepared.js';
 import { together } from './together.js';
 
@@ -50,8 +51,9 @@ export function openPostgres(connectionString) {
   shortcuts.set(db, (text, values) => inOneTrip({ text, values }));
 
   async function write(work, retriesLeft = DEADLOCK_RETRIES) {
+    const client = await pool.connect();
     try {
-      return await db.transaction().execute(work);
+      return await runTransaction(client, work).finally(() => client.release());
     } catch (error) {
       if (error.code !== DEADLOCK || retriesLeft === 0) throw error;
       return write(work, retriesLeft - 1);

@@ -5,7 +5,7 @@ import { chunked } from '../chunked.js';
 const names = new Map();
 export const statementName = (text) => names.get(text);
 
-// For each Kysely instance that has one, a quicker way to run `(sql, parameters)` than through Kysely.
+// For each Kysely instance that has one, a quicker way to run `(sql, parameters, givesRows)` than through Kysely.
 export const shortcuts = new WeakMap();
 
 class Slot {
@@ -19,6 +19,7 @@ const slots = (pick) =>
 
 // `build(db, values)` returns a Kysely query that uses `values.x` wherever a value goes.
 // The result is called as `run(db, values)` for all rows, or `run.first(db, values)`.
+// A write that returns no rows may resolve before it has run. If it fails, so does its transaction.
 export function prepared(build) {
   const compiledByDialect = new Map();
 
@@ -42,7 +43,7 @@ export function prepared(build) {
     );
     const shortcut = shortcuts.get(db);
     return shortcut
-      ? shortcut(text, bound)
+      ? shortcut(text, bound, query.kind === 'SelectQueryNode' || Boolean(query.returning))
       : db.getExecutor().executeQuery({ sql: text, query, queryId, parameters: bound });
   }
 

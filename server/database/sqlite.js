@@ -1,7 +1,7 @@
 // SQLite: one connection, with the writes that arrive together committed under one sync to disk.
 import Sqlite from 'better-sqlite3';
 import { checkpointerFor } from './checkpointer.js';
-import { executorFor, kyselyOver } from './sqliteKysely.js';
+import { executorFor, sqliteKysely } from './sqliteKysely.js';
 
 // Bounds how long reads wait behind one batch.
 const WRITES_PER_COMMIT = 64;
@@ -19,7 +19,7 @@ export function openSqlite(file) {
   handle.pragma('secure_delete = ON');
 
   const run = executorFor(handle);
-  const inside = kyselyOver(run);
+  const inside = sqliteKysely(run);
   const checkpointer = handle.memory ? null : checkpointerFor(file);
 
   // Reads share the connection, so they wait while it holds writes that are not committed yet.
@@ -74,7 +74,7 @@ export function openSqlite(file) {
   }
 
   return {
-    db: kyselyOver(read),
+    db: sqliteKysely(read),
     write: (work) =>
       new Promise((resolve, reject) => {
         waiting.push({ work, resolve, reject });

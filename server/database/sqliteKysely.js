@@ -1,6 +1,7 @@
 // Kysely on one better-sqlite3 connection, with statements prepared once and rows built the quick way.
-import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { kyselyOver } from './kyselyOver.js';
 import { shortcuts } from './prepared.js';
 
 const STATEMENTS_KEPT = 400;
@@ -10,6 +11,10 @@ class PlannedOnceCompiler extends SqliteQueryCompiler {
   getCurrentParameterPlaceholder() {
     return '+?';
   }
+}
+
+class PlannedOnceDialect extends SqliteDialect {
+  createQueryCompiler = () => new PlannedOnceCompiler();
 }
 
 // The driver's own row objects take twice as long to make, and are slow to read and copy.
@@ -44,15 +49,8 @@ export function executorFor(handle) {
   return (sql, parameters = []) => statements.memo(sql)(parameters);
 }
 
-// Kysely's own driver makes every query queue for the connection, which a synchronous library doesn't need.
-export function kyselyOver(execute) {
-  const connection = { executeQuery: ({ sql, parameters }) => execute(sql, parameters) };
-  const driver = { async init() {}, acquireConnection: () => connection, releaseConnection() {} };
-  class Dialect extends SqliteDialect {
-    createDriver = () => driver;
-    createQueryCompiler = () => new PlannedOnceCompiler();
-  }
-  const db = new Kysely({ dialect: new Dialect() });
+export function sqliteKysely(execute) {
+  const db = kyselyOver(new PlannedOnceDialect(), execute);
   shortcuts.set(db, execute);
   return db;
 }

@@ -1,4 +1,6 @@
 // The one way to change a person's activities. It settles XP, points, streak, challenges, the goal and badges.
+import { typedMinutesIn } from '#rules/entry';
+import { LIMITS } from '#rules/limits';
 import { subtractTotals, totalsOf } from '#rules/totals';
 import { levelOf, scoreDay } from '#rules/xp';
 import { badgesUnlocked } from '../badges/unlocked.js';
@@ -65,7 +67,10 @@ export async function changeActivities(context, rows, { byChoice = false } = {})
   const numbered = rows.map((row) => (row.arrival === null ? { ...row, arrival: ++arrivals } : row));
   const changed = rows.some(isRecorded) ? await resolveOverlaps(context, numbered, previous) : numbered;
 
-  const days = await addToPeriods(context, await rescoreDays(context, changed, previous));
+  const rescored = await rescoreDays(context, changed, previous);
+  if (rescored.some((day) => typedMinutesIn(day.after) > LIMITS.typedMinutesPerDay))
+    throw refusal('day_full');
+  const days = await addToPeriods(context, rescored);
   const after = { ...(await standingAfter(db, before, days)), arrivals };
   if (byChoice && balanceOf(after) < Math.min(0, balanceOf(before))) throw refusal('negative_balance');
 
