@@ -1,19 +1,30 @@
-// Finds people by part of their name. One long string is searched many times faster than a list of short ones.
-import { positionIn } from './sorted.js';
+// Finds people by part of their name, through every run of three letters in it.
+const RUN = 3;
 
-export function indexNames(people) {
-  const ids = people.map(({ id }) => id);
-  const text = people.map(({ nameKey }) => `${nameKey}\n`).join('');
-  let length = 0;
-  const ends = people.map(({ nameKey }) => (length += nameKey.length + 1));
+const runsIn = (word) => Array.from({ length: word.length - RUN + 1 }, (_, at) => word.slice(at, at + RUN));
 
-  // Gives null when more than `most` people match.
-  return function idsWith(word, most) {
-    const found = [];
-    for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, text.indexOf('\n', at))) {
-      if (found.length === most) return null;
-      found.push(at);
+export class NameIndex {
+  #added = new Set();
+  #byRun = new Map();
+
+  // Nobody is ever taken out, so a result can hold someone who has since left the board.
+  add(person) {
+    if (this.#added.has(person.id)) return;
+    this.#added.add(person.id);
+    for (const run of new Set(runsIn(person.nameKey))) {
+      if (!this.#byRun.has(run)) this.#byRun.set(run, []);
+      this.#byRun.get(run).push(person);
     }
-    return [...new Set(found.map((at) => ids[positionIn(ends, at + 1, (a, b) => a - b)]))];
-  };
+  }
+
+  // The ids of those with all the words in their name. Null if there are over `most`, or the words are too short.
+  idsWith(words, most) {
+    const lists = words.flatMap(runsIn).map((run) => this.#byRun.get(run) ?? []);
+    if (lists.length === 0) return null;
+    const ids = [];
+    for (const { id, nameKey } of lists.reduce((a, b) => (b.length < a.length ? b : a))) {
+      if (words.every((word) => nameKey.includes(word)) && ids.push(id) > most) return null;
+    }
+    return ids;
+  }
 }

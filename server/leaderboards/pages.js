@@ -34,11 +34,11 @@ function positionsFor(view, query, me) {
 
 function build(view, query, me) {
   const entries = view.entries();
-  const rows = toPage(positionsFor(view, query, me), query.limit, {
+  const { items, next } = toPage(positionsFor(view, query, me), query.limit, {
     keyOf: (at) => at + 1,
-    present: (at) => view.rowOf(entries[at]),
+    present: (at) => view.jsonOf(entries[at]),
   });
-  return Buffer.from(JSON.stringify({ ...rows, total: entries.length }).slice(0, -1));
+  return Buffer.from(`{"items":[${items.join()}],"next":${JSON.stringify(next)},"total":${entries.length}`);
 }
 
 // Nearly every request is for the first page, which is the same for everyone until the board changes.

@@ -2,7 +2,7 @@
 import { FINISHED } from '#rules/challenges/progress';
 import { byScore, gapBetween, rankTeams } from '#rules/challenges/ranking';
 import { nameKeyOf } from '../account/enrol.js';
-import { indexNames } from './nameIndex.js';
+import { NameIndex } from './nameIndex.js';
 import { positionIn } from './sorted.js';
 
 // With more matches than this, walking the board from the top fills a page sooner.
@@ -42,7 +42,7 @@ export class Ranking {
   #order = [];
   #rankByScore = new Map();
   #teamView = null;
-  #idsWith = null;
+  #names = null;
 
   // Takes lists of people, each `{ id, name, nameKey, teamId, teamName, progress, activeDays }`.
   static async of(batches) {
@@ -75,15 +75,15 @@ export class Ranking {
 
   #enter(person) {
     const { id, name, nameKey, progress, activeDays } = person;
-    const entry = { id, name, nameKey, team: this.#teamOf(person), progress, activeDays };
+    const entry = { id, name, nameKey, team: this.#teamOf(person), progress, activeDays, shown: null };
     this.#people.set(id, entry);
+    this.#names?.add(entry);
     countIn(entry, 1);
     return entry;
   }
 
   // `people` are those of `ids` who are on the board, as they now are.
   replace(ids, people) {
-    if (people.some(({ id }) => !this.#people.has(id))) this.#idsWith = null;
     this.#teamView = null;
     this.#rankByScore.clear();
     for (const entry of this.#entriesOf([...ids])) {
@@ -105,14 +105,18 @@ export class Ranking {
       const people = this.#teams.get(teamId)?.people ?? new Set();
       if (people.size <= LONGEST_SHORTLIST) return [...people];
     }
-    // The longest word is likeliest to be rare.
-    for (const word of words.toSorted((a, b) => b.length - a.length)) {
-      this.#idsWith ??= indexNames(this.#order);
-      const ids = this.#idsWith(word, LONGEST_SHORTLIST);
-      if (ids) return this.#entriesOf(ids);
-    }
-    return null;
+    if (words.length === 0) return null;
+    const ids = this.#nameIndex().idsWith(words, LONGEST_SHORTLIST);
+    return ids && this.#entriesOf(ids);
   };
+
+  #nameIndex() {
+    if (!this.#names) {
+      this.#names = new NameIndex();
+      for (const entry of this.#order) this.#names.add(entry);
+    }
+    return this.#names;
+  }
 
   #rankedTeams() {
     if (this.#teamView) return this.#teamView;
@@ -140,10 +144,18 @@ export class Ranking {
     activeDays: entry.activeDays,
   });
 
+  // An entry is replaced when it changes, so only its rank can outdate its text.
+  #personJson = (entry) => {
+    const rank = this.#rankOf(entry);
+    entry.shown ??= JSON.stringify({ ...this.#personRow(entry), rank: undefined }).slice(1);
+    return `{"rank":${rank},${entry.shown}`;
+  };
+
   // A view is its entries in order, how to show one, and where a person (or their team) stands in it.
   individual = {
     entries: () => this.#order,
     rowOf: this.#personRow,
+    jsonOf: this.#personJson,
     shortlist: this.#shortlist,
     positionOf: (person) => {
       const entry = this.#people.get(person.id);
@@ -154,6 +166,7 @@ export class Ranking {
   team = {
     entries: () => this.#rankedTeams().entries,
     rowOf: teamRow,
+    jsonOf: (team) => JSON.stringify(teamRow(team)),
     // Someone who is not on the board follows the team that they are in now.
     positionOf: (person) => {
       const entry = this.#people.get(person.id);
