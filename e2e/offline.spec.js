@@ -30,7 +30,7 @@ test('the app opens from its copy before any reply', async ({ page, server }) =>
   const person = await server.addPerson();
   await person.log();
   await signIn(page, person);
-  await expect(shown(page, '60 XP')).toBeVisible();
+  await expect(shown(page, /^60 XP$/)).toBeVisible();
 
   await person.log();
   let allow;
