@@ -1,5 +1,5 @@
 // Makes a write with an Idempotency-Key happen once, however often it is sent.
-import { createHash } from 'node:crypto';
+import { hashOf } from '../auth/secrets.js';
 import { prepared } from '../database/prepared.js';
 import { refusal } from '../errors.js';
 
@@ -25,12 +25,10 @@ const saveFirstReceipt = prepared((db, receipt) =>
 export const keepsReceipt = ({ method, access, receipt }) =>
   method !== 'GET' && access !== 'public' && receipt !== false;
 
-const fingerprintOf = ({ method, url, body }) =>
-  createHash('sha256')
-    .update(`${method} ${url} `)
-    .update(Buffer.isBuffer(body) ? body : JSON.stringify(body ?? null))
-    .digest('base64url')
-    .slice(0, 16);
+function fingerprintOf({ method, url, body }) {
+  const content = Buffer.isBuffer(body) ? hashOf(body) : JSON.stringify(body ?? null);
+  return hashOf(`${method} ${url} ${content}`).slice(0, 16);
+}
 
 async function replayOrDo({ db, me, request }, work, save) {
   const key = request.headers['idempotency-key'];
