@@ -28,6 +28,8 @@ const inPages = (onBoard) =>
   prepared((db, values) =>
     onBoard(db, values)
       .where('participations.userId', '>', values.lastId)
+      // Without this, PostgreSQL walks the users from the first one for every page.
+      .where('users.id', '>', values.lastId)
       .orderBy('participations.userId')
       .limit(PEOPLE_PER_READ),
   );
