@@ -1,8 +1,8 @@
 // GPS recording in a browser whose position and clock the test moves.
+import { HOUR_MS } from '#rules/days';
 import { button, expect, expectAccessible, goOffline, goOnline, signIn, test } from './support/index.js';
 
 const METRES_PER_DEGREE = 111_195;
-const HOUR_MS = 3_600_000;
 
 const distance = (page, km) => page.getByRole('group', { name: `Distance: ${km.toFixed(2)} km` });
 

@@ -1,7 +1,6 @@
 // Breathing and focus sessions, on a clock that the test moves. A jump of the clock is a locked phone.
+import { MINUTE_MS } from '#rules/days';
 import { button, expect, expectAccessible, signIn, test } from './support/index.js';
-
-const MINUTE_MS = 60_000;
 
 const activitiesOf = async (person) => (await person.get('/activities')).items;
 
